@@ -1,0 +1,125 @@
+import {
+  almond,
+  cardamom,
+  cashew,
+  chilliRing,
+  coriander,
+  friedOnion,
+  ginger,
+  greenChilli,
+  herbs,
+  mint,
+  mintSprig,
+  pepper,
+  pistachio,
+  rosePetal,
+  saffron,
+} from '../parts/garnishes';
+import { baste, drizzle, pour, type Gravy } from '../parts/gravies';
+import { bananaLeaf, napkin, planks, stone } from '../parts/grounds';
+import { chunk, flesh, leg, marrowBone, shred, slashed, trotter } from '../parts/meats';
+import { chutney, limeHalf, limeWedge, naan, onionRing, onions, rotis, salan, sheermal } from '../parts/sides';
+import { bowl, brass, clay, copper, glazed, handi, karahi, steel, tray } from '../parts/vessels';
+import { around, at, row, spread, sprinkle, times } from '../relief/layout';
+import { type Piece } from '../relief/scene';
+
+const goldenHaleem: Gravy = { colours: '#a86c1c #d29c3c #e8c068', oil: '#dc8c0c', oiliness: 0.35, body: 0.6 };
+const darkHaleem: Gravy = { colours: '#6e4018 #9c6a30 #bc8e4c', oil: '#c0700c', oiliness: 0.5, body: 0.7 };
+const korma: Gravy = { colours: '#c88c34 #e6b862 #f4d694', oil: '#e08c10', oiliness: 0.45, body: 0.3 };
+const nihari: Gravy = { colours: '#5a220a #8e4214 #b0662a', oil: '#a82c04', oiliness: 0.85, body: 0.12 };
+const paya: Gravy = { colours: '#a8600e #d08e24 #e4b048', oil: '#d0540a', oiliness: 0.8, body: 0.04 };
+
+export const slowCooked: Record<string, Piece[]> = {
+  'chicken-haleem': [
+    stone('#3c2850 #644878'),
+    at(520, 330, 20, napkin('#eee2c8', '#b8642a')),
+    at(-520, 300, 50, naan),
+    at(510, -300, 0, limeHalf, at(10, 110, 20, greenChilli)),
+    bowl(glazed('#2a8088', '#f0e4c8'), 418, 40),
+    pour(goldenHaleem, 375, 84),
+    spread(260, 310, shred('#c08c3c #ecc880')),
+    baste(goldenHaleem, 345, 0.7),
+    drizzle('#e8960c', 260, 2, 11),
+    sprinkle(90, 115, friedOnion),
+    at(-150, -110, 0, sprinkle(20, 60, ginger)),
+    at(160, -90, 0, spread(8, 60, chilliRing)),
+    at(-110, 150, 0, sprinkle(7, 55, coriander)),
+    at(140, 140, -45, limeWedge),
+    sprinkle(30, 290, herbs),
+  ],
+  'chicken-korma': [
+    stone('#561424 #8a2c40'),
+    at(-520, -330, 20, napkin('#eee0c4', '#a8782a')),
+    at(520, -310, 0, sheermal),
+    at(-505, 310, 0, spread(5, 70, cardamom), sprinkle(7, 110, rosePetal)),
+    karahi(steel, brass, 20),
+    pour(korma, 392, 76),
+    at(0, 0, 20, around(3, 135, at(0, 0, 62, leg(flesh('#8e4a14 #cc8c3c #ecc078', 0.25, 0.25), 190)))),
+    baste(korma, 255, 0.36),
+    spread(24, 290, almond),
+    sprinkle(40, 260, pistachio),
+    sprinkle(36, 250, saffron),
+    sprinkle(22, 90, friedOnion),
+    sprinkle(3, 30, coriander),
+  ],
+  'mutton-nihari': [
+    planks('#1c3c48 #3a6874'),
+    at(-520, 330, -25, napkin('#d8a030', '#6a2414')),
+    at(530, 300, -55, naan),
+    at(-505, -300, 0, limeHalf, at(0, 110, -20, greenChilli)),
+    bowl(glazed('#f2e8d4', '#24488a'), 420, 40),
+    pour(nihari, 378, 84),
+    at(0, 0, 55, around(2, 195, chunk(flesh('#38140a #74341a #a8643a', 0, 0.1), 78))),
+    at(15, -10, -35, leg(flesh('#38140a #74341a #a8643a', 0.15, 0.1), 275, 0.44)),
+    baste(nihari, 330, 0.22),
+    at(-120, -150, 0, marrowBone(40)),
+    at(-50, 30, 0, sprinkle(26, 115, ginger)),
+    spread(14, 270, chilliRing),
+    spread(7, 240, coriander),
+    sprinkle(36, 300, herbs),
+  ],
+  'mutton-haleem': [
+    stone('#174a34 #327450'),
+    at(520, -330, -20, napkin('#efe2c6', '#9a2c20')),
+    at(-510, -300, 0, limeHalf),
+    at(-505, 310, 0, onions),
+    at(510, 310, 0, spread(2, 50, mintSprig)),
+    handi(clay),
+    pour(darkHaleem, 368, 52),
+    spread(300, 305, shred('#6a3818 #b07c44')),
+    baste(darkHaleem, 335, 0.65),
+    drizzle('#dc920e', 280, 2.2, 12),
+    sprinkle(130, 170, friedOnion),
+    spread(11, 200, cashew),
+    at(170, 160, -40, limeWedge),
+    spread(6, 240, mint),
+    mintSprig,
+    sprinkle(36, 290, herbs),
+  ],
+  'mutton-paya': [
+    stone('#8c3a22 #bc6440'),
+    at(520, 330, 25, napkin('#1e3c5c', '#eadcc0')),
+    at(-520, -290, 0, rotis),
+    at(-505, 310, 0, limeHalf),
+    bowl(glazed('#22282c', '#c8a868'), 420, 40),
+    pour(paya, 378, 82),
+    at(0, 0, -35, row(10, 165, times(3, trotter(flesh('#7a3c14 #bc7c3c #e2b474', 0, 0.1))))),
+    baste(paya, 335, 0.2),
+    sprinkle(16, 200, ginger),
+    spread(8, 280, chilliRing),
+    spread(8, 270, coriander),
+    sprinkle(80, 310, pepper),
+    sprinkle(50, 310, herbs),
+  ],
+  'mutton-raan': [
+    stone('#161e3c #303e68'),
+    at(0, 0, -24, tray(brass, 520, 350, 300, 22), bananaLeaf(455, 290, 2.4)),
+    at(0, 0, -24, row(130, 0, times(5, at(0, 205, 0, sprinkle(3, 30, onionRing))))),
+    at(0, -10, -24, leg(slashed(flesh('#3e1408 #8c3a12 #c4702a', 0.52, 0.6), '#b87048', 5), 430, 0.44)),
+    at(-110, 30, 0, sprinkle(24, 170, almond), sprinkle(30, 180, pistachio), sprinkle(40, 200, herbs), mintSprig),
+    at(130, -235, 0, limeHalf),
+    at(300, 30, -20, limeWedge),
+    at(-500, -310, 0, chutney(copper)),
+    at(505, 315, 0, salan(copper)),
+  ],
+};
