@@ -7,7 +7,6 @@ export type FieldRule = (typed: string) => Parsed;
 
 // Control characters, direction marks and zero-width spaces come along with pasted text.
 // The joiners U+200C and U+200D stay: Indian scripts spell with them.
-// eslint-disable-next-line no-control-regex
 const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 // Each Indian script, from Devanagari to Malayalam, keeps its digits at the same place in its Unicode block.
