@@ -1,0 +1,1 @@
+export { KitchenBoardScreen as default } from '@/components/kitchen/KitchenBoardScreen';

@@ -1,0 +1,1 @@
+export { KitchenMenuScreen as default } from '@/components/kitchen/KitchenMenuScreen';

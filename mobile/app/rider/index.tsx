@@ -1,0 +1,1 @@
+export { RiderHomeScreen as default } from '@/components/rider/RiderHomeScreen';

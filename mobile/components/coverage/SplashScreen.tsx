@@ -1,0 +1,36 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StartingScreen } from '@/components/shell/StartingScreen';
+import { Button } from '@/components/ui/Button';
+import { HeroScreen } from '@/components/ui/HeroScreen';
+import { Text } from '@/components/ui/Text';
+import { HOME_OF } from '@/lib/navigation';
+import { setArea, useArea } from '@/store/area';
+import { useSession, useStartUp } from '@/store/session';
+import { AreaFinder } from './AreaFinder';
+
+/** Drawn before the session is known, so that on the web it is the page's static HTML. */
+export function SplashScreen(): ReactElement {
+  const { status, user } = useSession();
+  const area = useArea();
+  const startUpFailed = useStartUp((state) => Boolean(state.error));
+
+  if (startUpFailed) return <StartingScreen />;
+  if (user || (status === 'guest' && area)) return <Redirect href={HOME_OF[user?.role ?? 'customer']} />;
+  return (
+    <HeroScreen title="Chicken Mutton">
+      <View className="gap-1">
+        <Text variant="title" level={2}>
+          Where should we deliver?
+        </Text>
+        <Text color="muted">Biryani, karahi, kebabs and more, tracked live from our kitchen to your door.</Text>
+      </View>
+      <AreaFinder onChosen={setArea} />
+      <View className="mt-auto flex-row flex-wrap items-center justify-center">
+        <Text color="muted">Ordered before, or work with us?</Text>
+        <Button label="Sign in" variant="link" onPress={() => router.push('/sign-in')} />
+      </View>
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function KitchenLiveSync(): null {
+  return null;
+}

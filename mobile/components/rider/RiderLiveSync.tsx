@@ -1,0 +1,3 @@
+export function RiderLiveSync(): null {
+  return null;
+}

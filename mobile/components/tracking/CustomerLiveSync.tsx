@@ -1,0 +1,3 @@
+export function CustomerLiveSync(): null {
+  return null;
+}

@@ -1,0 +1,19 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useReconnecting } from '@/lib/live/hooks';
+import { Banner } from './Banner';
+
+interface ConnectionBannerProps {
+  /** What the lost connection means on this screen. */
+  message?: string;
+  className?: string;
+}
+
+/** Shows once live updates have been down for a moment. Its default margins suit a Screen's `banner`. */
+export function ConnectionBanner({
+  message,
+  className = 'mx-gutter my-2',
+}: ConnectionBannerProps): ReactElement | null {
+  if (!useReconnecting()) return null;
+  return <Banner tone="warning" icon={RefreshCw} title="Reconnecting…" message={message} className={className} />;
+}

@@ -1,0 +1,4 @@
+/** Names the browser's tab. Phones have none; see the web twin. */
+export function PageTitle(_props: { title?: string }): null {
+  return null;
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { colors, type ColorName } from '@/constants/theme';
+import { classes } from './classes';
+
+const weights = { medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold', extrabold: 'font-extrabold' };
+
+const variants = {
+  display: { size: 'text-display', weight: 'extrabold' },
+  title: { size: 'text-title', weight: 'extrabold' },
+  heading: { size: 'text-heading', weight: 'bold' },
+  strong: { size: 'text-strong', weight: 'bold' },
+  body: { size: 'text-body', weight: 'medium' },
+  label: { size: 'text-label', weight: 'semibold' },
+  caption: { size: 'text-caption', weight: 'medium' },
+} as const;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  weight?: keyof typeof weights;
+  color?: ColorName;
+  /** Makes the text a heading for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+/** Size, weight and colour come from props; `className` is for layout. */
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'ink',
+  level,
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const preset = variants[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={classes(preset.size, weights[weight ?? preset.weight], className)}
+      style={[{ color: colors[color] }, style]}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { ErrorReply } from '@chicken-mutton/core';
+import { create as createClient, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { forgetDevice } from '@/lib/forget-device';
+import { accountToken } from '@/store/session';
+import { serverOrigin } from './address';
+import { noteServerTime } from './clock';
+import { Refusal, Unreachable } from './errors';
+import { setOnline } from './online';
+
+export interface RequestOptions extends Pick<AxiosRequestConfig, 'params' | 'signal' | 'timeout'> {
+  headers?: Record<string, string>;
+  /** A guest token to send instead of the account's, or null to send none. */
+  token?: string | null;
+}
+
+const SIGNED_OUT: ErrorReply = { code: 'signed_out', message: 'You were signed out. Please sign in again.' };
+
+const http = createClient({ timeout: 15_000, validateStatus: null });
+
+/** The full address of a path on the server, such as a dish's `imageUrl`. */
+export function serverUrl(path: string): string {
+  return serverOrigin() + path;
+}
+
+async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  const sentAt = Date.now();
+  const response = await http.request(config).catch((error: unknown) => {
+    if (isCancel(error) || !isAxiosError(error)) throw error;
+  });
+  // Without our header the answer is a proxy's error page or a Wi-Fi login, not the server's.
+  const serverTime = Number(response?.headers['x-server-time']);
+  setOnline(Boolean(serverTime));
+  if (!response || !serverTime) throw new Unreachable();
+  noteServerTime(serverTime, sentAt);
+  return response;
+}
+
+async function send<Reply>(method: string, path: string, data: unknown, options: RequestOptions = {}): Promise<Reply> {
+  const { token = accountToken(), headers, ...rest } = options;
+  const asAccount = token !== null && token === accountToken();
+  const response = await exchange({
+    ...rest,
+    method,
+    data,
+    url: serverUrl(`/api${path}`),
+    headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+  });
+
+  // A reply that arrives after its account has left must not reach the next person's screen or cache.
+  if (asAccount && token !== accountToken()) throw new Refusal(401, SIGNED_OUT);
+  if (asAccount && response.status === 401) void forgetDevice(SIGNED_OUT.message);
+  if (response.status >= 400) throw new Refusal(response.status, response.data as ErrorReply);
+  return response.data as Reply;
+}
+
+/** Paths are relative to `/api`. Each call gives the reply's body, or throws `Refusal` or `Unreachable`. */
+export const api = {
+  get: <Reply>(path: string, options?: RequestOptions): Promise<Reply> => send('GET', path, undefined, options),
+  delete: <Reply>(path: string, options?: RequestOptions): Promise<Reply> => send('DELETE', path, undefined, options),
+  post: <Reply>(path: string, body: object = {}, options?: RequestOptions): Promise<Reply> =>
+    send('POST', path, body, options),
+  put: <Reply>(path: string, body: object, options?: RequestOptions): Promise<Reply> =>
+    send('PUT', path, body, options),
+  patch: <Reply>(path: string, body: object, options?: RequestOptions): Promise<Reply> =>
+    send('PATCH', path, body, options),
+};
