@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { StartingScreen } from '@/components/shell/StartingScreen';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { Text } from '@/components/ui/Text';
 import { HOME_OF } from '@/lib/navigation';
 import { setArea, useArea } from '@/store/area';
@@ -20,12 +21,10 @@ export function SplashScreen(): ReactElement {
   if (user || (status === 'guest' && area)) return <Redirect href={HOME_OF[user?.role ?? 'customer']} />;
   return (
     <HeroScreen title="Chicken Mutton">
-      <View className="gap-1">
-        <Text variant="title" level={2}>
-          Where should we deliver?
-        </Text>
-        <Text color="muted">Biryani, karahi, kebabs and more, tracked live from our kitchen to your door.</Text>
-      </View>
+      <StepHeading
+        title="Where should we deliver?"
+        detail="Biryani, karahi, kebabs and more, tracked live from our kitchen to your door."
+      />
       <AreaFinder onChosen={setArea} />
       <View className="mt-auto flex-row flex-wrap items-center justify-center">
         <Text color="muted">Ordered before, or work with us?</Text>

@@ -8,7 +8,8 @@ import { accountToken, updateUser, useAccount } from '@/store/session';
 /** Keeps the token and opens the role's main screen with the history cleared. A guest's cart and orders stay. */
 export async function beginSession(account: SignedIn): Promise<void> {
   queryClient.removeQueries({ predicate: (query) => !query.meta?.public });
-  await useAccount.save({ account });
+  // If the token cannot be stored, the store says so and the session lasts until the app closes.
+  await useAccount.save({ account }).catch(() => undefined);
   resetTo(HOME_OF[account.user.role]);
 }
 

@@ -27,11 +27,12 @@ async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
   const response = await http.request(config).catch((error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) throw error;
   });
-  // Without our header the answer is a proxy's error page or a Wi-Fi login, not the server's.
   const serverTime = Number(response?.headers['x-server-time']);
-  setOnline(Boolean(serverTime));
-  if (!response || !serverTime) throw new Unreachable();
-  noteServerTime(serverTime, sentAt);
+  // Anything else that answers is a proxy's error page or a Wi-Fi login.
+  const fromServer = Boolean(serverTime) || typeof response?.data?.code === 'string';
+  setOnline(fromServer);
+  if (!response || !fromServer) throw new Unreachable();
+  if (serverTime) noteServerTime(serverTime, sentAt);
   return response;
 }
 
