@@ -1,0 +1,42 @@
+const path = require('node:path');
+
+const standIn = (name) => `<rootDir>/testing/native/${name}`;
+const inPackage = (name, file) => path.join(path.dirname(require.resolve(name)), file);
+
+/** The same tests run once with each phone's preset, so that `.ios` and `.android` files resolve as they would there. */
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const sources = '\\.[jt]sx?$';
+  const [babelJest, babelOptions] = preset.transform[sources];
+  return {
+    ...preset,
+    displayName: platform,
+    watchPlugins: undefined,
+    testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/testing/builds/'],
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    transform: {
+      ...preset.transform,
+      [sources]: [babelJest, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list))',
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      '\\.css$': standIn('empty.ts'),
+      '^axios$': require.resolve('axios'),
+      '^lucide-react-native/icons/(.*)$': inPackage('lucide-react-native', 'icons/$1.js'),
+      '^@react-native-async-storage/async-storage$': standIn('async-storage.ts'),
+      '^@react-native-community/netinfo$': standIn('netinfo.ts'),
+      '^@gorhom/bottom-sheet$': standIn('bottom-sheet.tsx'),
+      '^expo-(secure-store|location|task-manager|notifications|audio|keep-awake|crypto)$': standIn('$1.ts'),
+      '^react-native-maps$': standIn('maps.tsx'),
+      '^@/(.*)$': '<rootDir>/$1',
+      ...preset.moduleNameMapper,
+    },
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  };
+}
+
+module.exports = { projects: [project('android'), project('ios')], testTimeout: 120_000 };
