@@ -1,4 +1,4 @@
-import { isWithinHours, type Kitchen, type OpeningSpell } from '@chicken-mutton/core';
+import { isWithinHours, type Kitchen, nameKey, type OpeningSpell } from '@chicken-mutton/core';
 import { notFound } from '../api-error';
 import type { Database, KitchenRow } from '../db/tables';
 
@@ -35,4 +35,20 @@ export function markMenuChanged(db: Database, kitchenId: string): Promise<Kitche
     .where('id', '=', kitchenId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function listKitchens(db: Database): Promise<KitchenRow[]> {
+  return db.selectFrom('kitchens').selectAll().orderBy('id').execute();
+}
+
+export function noSuchKitchen(name: string, kitchens: KitchenRow[]): string {
+  const known = kitchens.map((kitchen) => kitchen.name).join(', ');
+  return `No kitchen is named "${name}". ${known ? `The kitchens are: ${known}.` : 'Run "import kitchens" first.'}`;
+}
+
+export async function kitchenNamed(db: Database, name: string): Promise<KitchenRow> {
+  const kitchens = await listKitchens(db);
+  const kitchen = kitchens.find((other) => other.nameKey === nameKey(name));
+  if (!kitchen) throw new Error(noSuchKitchen(name, kitchens));
+  return kitchen;
 }
