@@ -1,11 +1,15 @@
 import type { Context } from './context';
 import type { Edition } from './edition';
+import { blankDueOrders } from './orders/personal-data';
+import { expireUnpaidOrders } from './payments/expiry';
+import { makeDueRefunds } from './payments/refunds';
+import { postponeLateOrders } from './tracking/late-orders';
 import { sendNotices } from './tracking/notices';
 
 type Job = (context: Context) => Promise<void>;
 
 /** Each finds its work in the database and claims it there, so a restart or a second process loses and repeats none. */
-const JOBS: Job[] = [sendNotices];
+const JOBS: Job[] = [sendNotices, expireUnpaidOrders, blankDueOrders, makeDueRefunds, postponeLateOrders];
 
 export function scheduleDueWork(
   context: Context,

@@ -1,14 +1,14 @@
 import { type ClientEvents, type ServerEvents, SOCKET_TOKEN_REFUSED } from '@chicken-mutton/core';
 import type { FastifyInstance } from 'fastify';
-import { Server, type Socket } from 'socket.io';
+import { Server } from 'socket.io';
 import { type Caller, identifyCaller } from '../accounts/callers';
 import { ApiError } from '../api-error';
 import type { Context } from '../context';
 import { type Announcement, rooms } from './announcements';
 import { openRelay } from './relay';
+import { handleSocketEvents } from './socket-events';
 
 type SocketServer = Server<ClientEvents, ServerEvents, object, { caller: Caller }>;
-export type CallerSocket = Socket<ClientEvents, ServerEvents, object, { caller: Caller }>;
 
 function homeRooms(caller: Caller): string[] {
   if (caller.kind === 'anonymous') return [];
@@ -64,6 +64,7 @@ export function attachSockets(app: FastifyInstance, context: Context): Context['
   });
   io.on('connection', (socket) => {
     void socket.join(homeRooms(socket.data.caller));
+    handleSocketEvents(context, socket, socket.data.caller);
   });
 
   // Closing the transport, rather than disconnecting, tells apps to reconnect by themselves.
