@@ -6,6 +6,9 @@ import type { Context } from '../context';
 import { addCoverageRoutes } from '../coverage/routes';
 import type { Edition } from '../edition';
 import { addMenuRoutes } from '../menu/routes';
+import { addOrderRoutes } from '../orders/routes';
+import { addPaymentRoutes } from '../payments/routes';
+import { addTrackingRoutes } from '../tracking/routes';
 import { checkAccess } from './access';
 import type { Api } from './api';
 import { toApiError } from './errors';
@@ -42,6 +45,9 @@ export async function buildApp(context: Context, edition: Edition): Promise<Fast
       });
       addCoverageRoutes(api, context);
       addMenuRoutes(api, context);
+      addOrderRoutes(api, context);
+      addPaymentRoutes(api, context);
+      addTrackingRoutes(api, context);
       edition.addRoutes?.(api, context);
     },
     { prefix: '/api' },
