@@ -5,15 +5,14 @@ const inPackage = (name, file) => path.join(path.dirname(require.resolve(name)),
 
 /** The same tests run once with each phone's preset, so that `.ios` and `.android` files resolve as they would there. */
 function project(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const sources = '\\.[jt]sx?$';
   const [babelJest, babelOptions] = preset.transform[sources];
   return {
     ...preset,
     displayName: platform,
-    watchPlugins: undefined,
     testMatch: ['**/*.test.ts?(x)'],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/testing/builds/'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/app.config.test.ts'],
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     transform: {
       ...preset.transform,
@@ -39,4 +38,11 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 120_000 };
+const nativeProjects = {
+  displayName: 'config',
+  testMatch: ['<rootDir>/app.config.test.ts'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+};
+
+module.exports = { projects: [project('android'), project('ios'), nativeProjects], testTimeout: 120_000 };

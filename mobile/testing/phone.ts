@@ -45,7 +45,9 @@ class Phone {
     const location = toLocation(this.position);
     if (this.appState === 'active') this.emit('position', location);
     const { runningTasks, tasks } = this.process;
-    await Promise.all([...runningTasks].map((name) => tasks.get(name)?.({ data: { locations: [location] }, error: null })));
+    await Promise.all(
+      [...runningTasks].map((name) => tasks.get(name)?.({ data: { locations: [location] }, error: null })),
+    );
   }
 
   setAppState(state: Phone['appState']) {
@@ -55,7 +57,9 @@ class Phone {
 
   /** Android's back button. Gives true if nothing handled it, so that the app would close. */
   pressBackExitsApp() {
-    return !this.listenersOf('back').reverse().some((listener) => listener());
+    return !this.listenersOf('back')
+      .reverse()
+      .some((listener) => listener());
   }
 
   listen(event: string, listener: Listener) {

@@ -30,7 +30,8 @@ async function start() {
     signal,
     as,
     coverage,
-    menu: async (pincode?: string) => (await as().get<Menu>(`/kitchens/${(await coverage(pincode)).kitchenId}/menu`)).data,
+    menu: async (pincode?: string) =>
+      (await as().get<Menu>(`/kitchens/${(await coverage(pincode)).kitchenId}/menu`)).data,
     /** Signs in demo staff or a customer, who is registered if new. */
     async signIn(phone: string, name = 'Asha Kulkarni') {
       const { demoCode } = (await as().post('/auth/otp/request', { phone })).data;

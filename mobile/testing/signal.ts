@@ -15,10 +15,12 @@ export async function startSignal(serverPort: number) {
     app.pipe(server);
     server.on('data', (data) => (state === 'up' ? app.write(data) : app.destroy()));
     server.on('error', () => {}).on('close', () => app.end());
-    app.on('error', () => {}).on('close', () => {
-      links.delete(app);
-      server.destroy();
-    });
+    app
+      .on('error', () => {})
+      .on('close', () => {
+        links.delete(app);
+        server.destroy();
+      });
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
 

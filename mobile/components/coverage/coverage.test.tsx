@@ -1,12 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, type } from '@/testing/actions';
 import { launchApp } from '@/testing/app';
 import { phone } from '@/testing/phone';
 import { serverForTests } from '@/testing/server';
 
 const server = serverForTests();
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const typePincode = async (text) => fireEvent.changeText(await screen.findByLabelText('PIN code'), text);
 
 test('the position finds the area, and the next start goes straight to the menu', async () => {
   phone.locationAllowed = true;
@@ -26,7 +24,7 @@ test('with location refused, a PIN code outside every area names the served citi
   const app = await launchApp(server);
   await press('Use my location');
   await screen.findByText(/Type your PIN code instead/);
-  await typePincode('302 001');
+  await type('PIN code', '302 001');
   await screen.findByText('Not yet in your area');
   expect(screen.getByText('We deliver in parts of Hyderabad, Lucknow and Pune.')).toBeTruthy();
   await press('Browse the menu');
@@ -37,19 +35,19 @@ test('a closed kitchen is said to be closed', async () => {
   const { token } = await server.signIn('9000000011');
   await server.as(token).patch('/kitchen', { open: false });
   await launchApp(server);
-  await typePincode('500001');
+  await type('PIN code', '500001');
   await screen.findByText('Not yet in your area');
   expect(screen.getByText('The kitchen for this area is closed just now.')).toBeTruthy();
 });
 
 test('a short PIN code is explained, and a failed look-up can be tried again', async () => {
   await launchApp(server);
-  await typePincode('4110');
+  await type('PIN code', '4110');
   await press('Check PIN code');
   await screen.findByText('Enter a 6-digit PIN code.');
 
   server.signal.cut();
-  await typePincode('४११००१');
+  await type('PIN code', '४११००१');
   await screen.findByText(/could not reach the server/);
   server.signal.restore();
   await press('Try again');

@@ -125,8 +125,7 @@ export function joinLive(token: Token, subscriber: Subscriber): () => void {
   }
 
   return () => {
-    connection.subscribers.delete(subscriber);
-    if (connection.subscribers.size > 0) return;
+    if (!connection.subscribers.delete(subscriber) || connection.subscribers.size > 0) return;
     connection.dispose();
     connections.delete(token);
     publishStates();
