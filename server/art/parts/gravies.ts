@@ -19,16 +19,20 @@ const SPICE = hex('#3a1406');
 function sampler({ colours, oil, oiliness, body }: Gravy): (u: number, v: number, pooling: number) => Surface {
   const [tint, fat, shift] = [gradient(colours), hex(oil), random(0, 3000)];
   return (x, y, pooling) => {
-    const u = x + shift + 26 * noise(x, y, 110);
-    const v = y + 26 * noise(y, x, 110);
+    const u = x + shift + 12 * noise(x, y, 110);
+    const v = y + 12 * noise(y, x, 110);
     const swell = cloud(u, v, 75);
-    const pulp = lumps(u, v, 17) + 0.45 * noise(u, v, 6);
+    const pulp = lumps(u, v, 26) + 0.45 * noise(v, u, 12) + 0.22 * noise(u, v, 5);
     const droplet = ease(0.58, 0.68, noise(v, u, 15)) * oiliness;
     const slick = Math.max(droplet, ease(0, 0.3, pooling + oiliness * 0.7 - 0.7 - swell - 0.3 * pulp * body));
-    const sauce = mix(tint(0.5 + 0.3 * swell + (pulp - 0.3) * (0.15 + 0.4 * body)), fat, slick * 0.85);
+    const sauce = mix(
+      tint(0.5 + 0.42 * swell + (pulp - 0.3) * (0.08 + 0.55 * body)),
+      shade(fat, 0.8 + 0.3 * pulp),
+      slick * 0.85,
+    );
     return {
-      height: (1.5 + 6 * body ** 0.5) * Math.max(swell, -0.4) + pulp * (0.35 + 3 * body) * (1 - slick) + droplet * 0.6,
-      colour: mix(sauce, SPICE, ease(0.68, 0.85, noise(u, v, 4.5)) * (0.3 + 0.5 * body)),
+      height: (2.5 + 8 * body ** 0.5) * Math.max(swell, -0.4) + pulp * (0.2 + 5 * body) * (1 - slick) + droplet * 0.6,
+      colour: mix(sauce, SPICE, ease(0.6, 0.8, noise(u, v, 5)) * (0.4 + 0.5 * body)),
       gloss: 0.8 + 0.2 * slick,
     };
   };
@@ -40,7 +44,7 @@ export function pour(gravy: Gravy, radius: number, depth: number): Piece {
     const [sample, level] = [sampler(gravy), scene.heightAt(spot) + depth];
     scene.paint(spot, radius, radius, (u, v, under) => {
       if (distance(u, v) > radius) return undefined;
-      const surface = sample(u, v, ease(36, 2, level - under) * (0.4 + gravy.oiliness));
+      const surface = sample(u, v, ease(26, 0, level - under) * (0.4 + gravy.oiliness));
       const dry = under - level - surface.height;
       if (dry < 0) return { ...surface, height: level + surface.height };
       const cover = 0.8 * ease(10 + 9 * noise(u, v, 35), 0, dry);
@@ -57,10 +61,10 @@ export function baste(gravy: Gravy, radius: number, cling = 0.5): Piece {
       const reach = ease(radius, radius - 25, distance(u, v));
       if (!reach) return undefined;
       const hollow = settled[index]! - under;
-      const surface = sample(u, v, ease(1, 7, hollow) * 0.65);
+      const surface = sample(u, v, ease(0, 6, hollow) * 0.95);
       const patch = ease(-0.35, 0.35, cloud(u, v, 45) + cling * 2 - 1);
-      const cover = reach * Math.max(ease(-0.5, 2, hollow), patch * 0.8);
-      return { ...surface, height: under + reach * (Math.max(0, hollow) * 0.7 + surface.height * patch * 0.3), cover };
+      const cover = reach * Math.max(ease(0, 3, hollow), patch * 0.7);
+      return { ...surface, height: under + reach * (Math.max(0, hollow) * 0.45 + surface.height * patch * 0.3), cover };
     });
   };
 }
@@ -77,8 +81,22 @@ export function drizzle(code: string, radius: number, turns: number, width: numb
       const half = width * (1 + 0.6 * noise(u, v, 60)) * ease(turns, turns * 0.4, wound) * ease(0, 0.3, wound);
       const rise = dome((distance(u, v) - wound * pitch) / half);
       if (!(rise > 0)) return undefined;
-      const cover = ease(0, 0.95, rise) ** 2;
+      const cover = ease(0.2, 1.05, rise + 0.12 * cloud(u, v, 16)) ** 2 * ease(0, 6, half);
       return { height: under + cover * (Math.max(0, settled[index]! - under) + 2), colour, gloss: 0.8, cover };
     });
   };
+}
+
+/** Draws the back of a spoon round a thick porridge, and fills the furrow with ghee. */
+export function swirl(radius: number, ghee: string): Piece {
+  const colour = hex(ghee);
+  return (scene, spot) =>
+    scene.paint(spot, radius, radius, (u, v, under) => {
+      const [outward, turn] = [distance(u, v) + 20 * noise(u, v, 120), Math.atan2(v, u)];
+      const reach = ease(radius, radius - 70, distance(u, v));
+      const furrow = Math.sin(outward / 17 - turn) * reach;
+      const strands = noise(outward * 3 + u * 0.3, v * 0.3, 14) * reach;
+      const cover = 0.9 * ease(-0.55, -0.85, furrow + 0.3 * noise(v, u, 70));
+      return { height: under + 8 * Math.max(furrow, -0.7) + 0.9 * strands * (1 - cover), colour, gloss: 1, cover };
+    });
 }

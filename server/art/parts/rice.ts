@@ -15,15 +15,18 @@ export interface Rice {
 }
 
 /** Loose grains, tinted in drifts across the dish. */
-export function grains({ colours, streaks, grain }: Rice, count: number, radius: number): Piece {
+function grains({ colours, streaks, grain }: Rice, count: number, radius: number): Piece {
   const [tint, streak] = [gradient(colours), gradient(streaks)];
   return spread(count, radius, (scene, spot) => {
     const { x, y } = spot;
     const plain = tint(0.62 + 0.65 * noise(x, y, 130) + random(-0.22, 0.22));
     const colour = mix(plain, streak(random()), ease(0.15, 0.4, noise(y + 700, x * 0.6, 75) + random(-0.25, 0.25)));
-    const material = (): { colour: typeof colour; gloss: number } => ({ colour, gloss: 0.5 });
-    const size: [number, number] = [grain * random(0.8, 1.15), random(4.4, 5.3)];
-    spindle({ size, thickness: 4.6, material, bend: random(-4, 4), perch: 0.45 }, [1, 1], 3)(scene, spot);
+    const size: [number, number] = [grain * random(0.8, 1.15), random(4.2, 5)];
+    spindle(
+      { size, thickness: 4.2, material: () => ({ colour, gloss: 0.55 }), bend: random(-4, 4), perch: 0.5 },
+      [1, 1],
+      3,
+    )(scene, spot);
   });
 }
 
@@ -34,10 +37,10 @@ export function riceHeap(rice: Rice, radius: number, depth: number): Piece {
     const level = scene.heightAt(spot) + depth;
     scene.paint(spot, radius, radius, (u, v, under) => {
       const outward = distance(u, v) / radius;
-      const height = level + 75 * (1 - outward * outward) + 13 * cloud(u, v, 95);
+      const height = level + 58 * (1 - outward * outward) + 17 * cloud(u, v, 95);
       return outward < 1 && height > under ? { height, colour, gloss: 0.3 } : undefined;
     });
   };
-  const layer = grains(rice, Math.round(radius ** 2 / (rice.grain * 2.9)), radius - 8);
+  const layer = grains(rice, Math.round(radius ** 2 / (rice.grain * 3.2)), radius - 8);
   return group(heap, layer, layer);
 }

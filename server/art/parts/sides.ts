@@ -12,8 +12,8 @@ function bread(colours: string, blisterSize: number): Material {
   const tint = gradient(colours);
   return ({ u, v, rise }) => {
     const blister = ease(0, 0.95, noise(u, v, blisterSize) + 0.25 * cloud(u, v, 15));
-    const baked = 0.16 + 0.2 * cloud(v, u, 90) + 0.85 * blister ** 1.6 + 0.1 * (1 - rise);
-    return { colour: tint(baked), gloss: 0.5, bump: 6 * blister + 6 * noise(v, u, 70) + 0.3 * noise(u, v, 6) };
+    const baked = 0.16 + 0.2 * cloud(v, u, 90) + 0.9 * blister ** 1.3 + 0.1 * (1 - rise);
+    return { colour: tint(baked), gloss: 0.5, bump: 8 * blister + 8 * noise(v, u, 70) + 0.3 * noise(u, v, 6) };
   };
 }
 
@@ -41,19 +41,22 @@ export const pav = varied(() => {
   return block({ size: [108, 100], thickness: 60, material, perch: 0 }, 4);
 });
 
-const [ONION_SKIN, ONION_FLESH] = [hex('#9c2c68'), hex('#f2dce4')];
+const [ONION_SKIN, ONION_FLESH] = [hex('#8c3058'), hex('#e8ccc8')];
 export const onionRing = varied(() => {
   const radius = random(36, 62);
-  const band = 13 / radius;
+  const band = random(11, 17) / radius;
   const material: Material = ({ u, v, along, across }) => {
-    const skin = ease(1 - band * 0.7, 1 - band * 0.2, distance(along, across));
-    return { colour: mix(ONION_FLESH, ONION_SKIN, skin + 0.1 * noise(u, v, 14)), gloss: 0.65 };
+    const skin = ease(1 - band * 0.75, 1 - band * 0.05, distance(along, across));
+    return { colour: mix(ONION_FLESH, ONION_SKIN, skin + 0.15 + 0.3 * noise(u, v, 40)), gloss: 0.65 };
   };
-  return hoop({ size: [radius * 1.08, radius], thickness: 7, material, ragged: [2.5, 50], perch: 0.95 }, band);
+  return hoop(
+    { size: [radius * random(1, 1.25), radius], thickness: 7, material, ragged: [2.5, 50], perch: 0.95 },
+    band,
+  );
 });
 export const onions = sprinkle(6, 55, onionRing);
 
-const [RIND, PITH, pulp] = [hex('#5f9a18'), hex('#f1f0c4'), gradient('#a9bd38 #e2e27a')];
+const [RIND, PITH, pulp] = [hex('#5f9a18'), hex('#f1f0c4'), gradient('#98a42c #d8d066')];
 const citrus: Material = ({ u, v, along, across }) => {
   const [outward, turn] = [distance(along, across), Math.atan2(across, along)];
   const sacs = noise(turn * 45 + 300, outward * 16, 4);
@@ -92,19 +95,19 @@ const slab = (colours: string): Piece =>
       0,
       90 + random(-9, 9),
       spindle(
-        { size: [62, 15], thickness: 44, material: mottled(colours, 0.85, 3), bend: 10, ragged: [3, 25], perch: 0 },
+        { size: [70, 18], thickness: 52, material: mottled(colours, 0.85, 3), bend: 10, ragged: [3, 25], perch: 0 },
         [1, 1],
         8,
       ),
     ),
   );
-export const capsicum = slab('#16300c #2f7014 #5a9622');
-export const onionPetal = slab('#5e1c38 #a8487a #e0b0b8');
+export const capsicum = slab('#12200a #2a5812 #54801e');
+export const onionPetal = slab('#40141e #8c3c50 #d09c88');
 
 const dip = (gravy: Gravy, topping: Piece) => (ware: Ware) =>
   group(bowl(ware, 108, 11, 40), pour(gravy, 96, 26), topping);
 export const chutney = dip(
-  { colours: '#3c6e16 #6fa02c #9cbf4c', oil: '#4a7a18', oiliness: 0, body: 0.4 },
+  { colours: '#365814 #5f8428 #8ca648', oil: '#4a7a18', oiliness: 0, body: 0.4 },
   sprinkle(12, 50, herbs),
 );
 export const raita = dip(

@@ -4,7 +4,7 @@ import { distance, dome, ease } from '../relief/maths';
 import { cloud, noise } from '../relief/random';
 import { type Piece } from '../relief/scene';
 
-/** A vessel's material at a point `inset` pixels in from its lip. */
+/** A vessel's material at a point `inset` units in from its lip. */
 export type Ware = (
   u: number,
   v: number,
@@ -25,16 +25,16 @@ function hammered(colours: string): Ware {
     colour: tint(0.6 + 0.4 * cloud(u, v, 90)),
     gloss: 0.7,
     metal: 0.85,
-    bump: dents(u, v) * ease(10, 18, inset),
+    bump: 1.3 * dents(u, v) * ease(10, 18, inset),
   });
 }
 
 export const copper = hammered('#8a4122 #e08e5c');
-export const brass = hammered('#8d6420 #e3b858');
+export const brass = hammered('#94601c #e8b050');
 export const steel = hammered('#8f8b86 #d2cec8');
 
 export const iron: Ware = (u, v) => ({
-  colour: shade(hex('#2e2a28'), 1 + 0.5 * cloud(u, v, 50)),
+  colour: shade(hex('#272220'), 1 + 0.5 * cloud(u, v, 50)),
   gloss: 0.48,
   bump: 0.25 * noise(u, v, 5) + noise(u, v, 40),
 });
@@ -65,11 +65,11 @@ export function glazed(body: string, lip: string): Ware {
     const dot = distance(inset - 29, 5 * Math.sin(Math.atan2(v, u) * 36)) < 3.6;
     const painted = dot ? 0.9 : ease(12, 8, inset + 2 * noise(u, v, 25));
     const colour = mix(ground, paint, painted + 0.5 * ease(0.75, 0.9, noise(u, v, 4)));
-    return { colour: shade(colour, 0.88 + 0.1 * cloud(u, v, 90)), gloss: 0.8, bump: 0.5 * noise(u, v, 50) };
+    return { colour: shade(colour, 0.95 + 0.1 * cloud(u, v, 90)), gloss: 0.8, bump: 0.5 * noise(u, v, 50) };
   };
 }
 
-/** A round vessel with a rolled lip, a flange of `rim` pixels and a curved wall. */
+/** A round vessel with a rolled lip, a flange of `rim` units and a curved wall. */
 export function bowl(ware: Ware, radius: number, rim = 20, depth = radius * 0.26): Piece {
   return (scene, spot) => {
     const floor = Math.min(scene.heightAt(spot), 60) + 28;
@@ -114,10 +114,10 @@ export const karahi = (ware: Ware, handles: Ware, degrees: number): Piece =>
 export function handi(ware: Ware): Piece {
   const belly: Piece = (scene, spot) =>
     scene.paint(spot, 440, 440, (u, v) => {
-      const rise = dome(Math.max(0, distance(u, v) - 350) / 88);
+      const rise = dome(Math.max(0, distance(u, v) - 370) / 68);
       if (!rise) return undefined;
       const { bump, ...finish } = ware(u, v, 50);
-      return { height: 30 + 70 * rise + bump, ...finish };
+      return { height: 50 + 42 * rise + bump, ...finish };
     });
-  return group(belly, bowl(ware, 396, 26, 70));
+  return group(belly, bowl(ware, 402, 24, 70));
 }

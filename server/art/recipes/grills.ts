@@ -19,27 +19,30 @@ import { brass, clay, copper, glazed, iron, plate, steel, tray, wood } from '../
 import { around, at, group, row, spread, sprinkle, times } from '../relief/layout';
 import { type Piece } from '../relief/scene';
 
-const tikka = chunk(flesh('#8e1c06 #d8480e #f28a2c', 0.68, 0.6), 80, 0);
-const malai = chunk(flesh('#b06a1e #ecc478 #faecc4', 0.48, 0.35), 80, 0);
-const tandoori = slashed(flesh('#7a1006 #c82c0c #ec6420', 0.66, 0.6), '#f0b070', 4);
-const friedChicken = chunk(flesh('#6e0e04 #bc240a #e8561a', 0.25, 1), 56, 0.3);
-const chickenSeekh = seekh(mince('#7a300c #c8742a #e8a850', 0.55, 7), 290);
-const muttonSeekh = seekh(mince('#38160a #7a3a18 #a8602c', 0.55, 8), 300);
-const galouti = patty(mince('#421c0c #824420 #b07038', 0.45));
-const ribChop = chop(flesh('#3e1408 #8a3a14 #c06c2c', 0.62, 0.6));
+const tikka = chunk(flesh('#7a1a06 #c8460e #ec8c30', 0.68, 0.6), 90, 0);
+const malai = chunk(flesh('#b8600e #f0c060 #fae4a8', 0.5, 0.35), 98, 0.15);
+const tandoori = slashed(flesh('#661006 #b8300c #e46c22', 0.66, 0.6), '#f4a858', 3);
+const friedChicken = chunk(flesh('#5c0e04 #b02c0a #e46a1c', 0.4, 1), 68, 0.3);
+const chickenSeekh = seekh(mince('#6e260a #c06820 #e8a448', 0.62, 7), 340);
+const muttonSeekh = seekh(mince('#401408 #963c14 #cc7430', 0.72, 9), 335);
+const galouti = patty(mince('#401808 #90461a #c47c38', 0.6));
+const ribChop = chop(flesh('#441406 #a44414 #dc8834', 0.58, 0.35));
+
+const boneUp = at(14, 110, -90, ribChop);
+const boneDown = at(-14, -110, 90, ribChop);
 
 const threaded = (meat: Piece): Piece =>
-  group(skewer(430), row(82, 0, [meat, capsicum, meat, onionPetal, meat, capsicum, meat]));
+  group(skewer(400), row(82, 0, [meat, capsicum, meat, onionPetal, meat, capsicum, meat]));
 
 export const grills: Record<string, Piece[]> = {
   'chicken-tikka': [
     stone('#1a2c30 #36504e'),
-    at(-520, 340, 20, napkin('#d8a22a', '#7a2a14')),
+    at(-480, 335, 20, napkin('#d8a22a', '#7a2a14')),
     plate(glazed('#f0e6d2', '#2a5a6a'), 435),
-    at(0, 0, -28, row(0, 182, times(3, threaded(tikka)))),
-    at(505, 305, 0, chutney(copper)),
-    at(-500, -310, 0, onions),
-    at(150, 305, -25, limeWedge),
+    at(0, 0, -28, row(0, 196, times(3, threaded(tikka)))),
+    at(465, 300, 0, chutney(copper)),
+    at(-460, -305, 0, onions),
+    at(150, 300, -25, limeWedge),
     at(-150, -320, 0, limeHalf),
     sprinkle(60, 340, herbs),
     spread(4, 250, coriander),
@@ -51,7 +54,7 @@ export const grills: Record<string, Piece[]> = {
       0,
       -18,
       tray(glazed('#f2e9d6', '#a8502a'), 480, 360, 150, 18),
-      at(0, -50, 0, row(0, 116, times(4, chickenSeekh))),
+      at(0, -55, 0, row(0, 128, times(4, chickenSeekh))),
     ),
     at(-70, 280, 0, onions),
     at(90, 225, -20, limeWedge),
@@ -62,81 +65,94 @@ export const grills: Record<string, Piece[]> = {
   ],
   'tandoori-chicken': [
     planks('#8a5a30 #c0905a'),
-    at(520, -330, 20, napkin('#ece0c8', '#28506e')),
-    plate(iron, 440),
-    spread(34, 310, onionRing),
-    at(-15, -135, -14, wholeLeg(tandoori)),
-    at(15, 135, 166, wholeLeg(tandoori)),
-    at(-515, 305, 0, chutney(brass)),
-    at(270, -235, 0, limeHalf),
-    at(-230, 240, 30, limeWedge),
+    at(480, -325, 20, napkin('#ece0c8', '#28506e')),
+    plate(iron, 445),
+    at(-250, -225, 0, onions),
+    at(260, 225, 0, onions),
+    at(-15, -140, -14, wholeLeg(tandoori)),
+    at(15, 140, 166, wholeLeg(tandoori)),
+    at(-475, 300, 0, chutney(brass)),
+    at(225, -270, 0, limeHalf),
+    at(-200, 265, 30, limeWedge),
     sprinkle(55, 330, herbs),
     spread(5, 240, coriander),
   ],
   'chicken-malai-tikka': [
     stone('#a85850 #d08878'),
-    at(520, 330, -20, napkin('#f2e8d4', '#2c5a48')),
+    at(480, 325, -20, napkin('#f2e8d4', '#2c5a48')),
     plate(glazed('#17403a', '#c9a050'), 430),
-    at(0, 0, 12, around(7, 228, malai)),
-    at(0, 0, 40, around(2, 70, malai)),
-    at(-510, -300, 0, chutney(brass)),
-    at(-505, 310, 0, onions),
-    at(510, -300, 0, limeHalf),
-    at(0, 0, 38, around(3, 325, mintSprig)),
+    at(0, 0, 12, around(7, 222, at(0, 0, 60, malai))),
+    malai,
+    at(-470, -295, 0, chutney(brass)),
+    at(-465, 305, 0, onions),
+    at(470, -295, 0, limeHalf),
+    at(0, 0, 38, around(3, 320, mintSprig)),
     sprinkle(90, 300, pepper),
     sprinkle(40, 300, chilliFlake),
     sprinkle(55, 300, herbs),
   ],
   'chicken-65': [
     stone('#c48c14 #e8b838'),
-    at(-520, -330, 25, napkin('#22405e', '#eadfc8')),
+    at(-480, -325, 25, napkin('#22405e', '#eadfc8')),
     plate(steel, 432),
     bananaLeaf(372, 372, 2),
-    spread(24, 255, friedChicken),
-    spread(8, 140, friedChicken),
+    spread(22, 275, friedChicken),
+    spread(7, 150, friedChicken),
     spread(13, 270, curryLeaf),
     spread(3, 210, greenChilli),
     sprinkle(16, 240, garlic),
-    at(240, 235, -40, limeWedge),
-    at(510, -290, 0, onions),
-    at(-510, 310, 0, limeHalf),
+    at(265, 255, -40, limeWedge),
+    at(470, -285, 0, onions),
+    at(-470, 305, 0, limeHalf),
   ],
   'mutton-seekh-kebab': [
-    stone('#22282c #444c50'),
-    at(0, 0, 22, tray(wood, 490, 350, 50), at(0, -40, 0, row(0, 122, times(4, group(skewer(410), muttonSeekh))))),
+    stone('#1c2226 #3c4448'),
+    at(
+      0,
+      0,
+      22,
+      tray(wood, 520, 370, 50),
+      bananaLeaf(440, 320),
+      at(0, -40, 0, row(0, 132, times(4, group(skewer(420), muttonSeekh)))),
+    ),
     at(-60, 275, 0, onions),
     at(100, 310, 0, limeHalf),
-    at(-350, 215, 0, chutney(copper)),
-    at(505, -320, 0, spread(2, 40, greenChilli)),
+    at(-345, 235, 0, chutney(copper)),
     sprinkle(55, 300, herbs),
     spread(5, 220, mint),
   ],
   'mutton-galouti-kebab': [
     stone('#123a2c #28624a'),
-    at(-520, 330, 25, napkin('#7a1c38', '#e8c470')),
-    at(530, -310, 0, sheermal),
+    at(-480, 325, 25, napkin('#7a1c38', '#e8c470')),
+    at(490, -305, 0, sheermal),
     plate(glazed('#f2e8d2', '#b08830'), 432),
-    at(0, 0, 10, around(6, 240, group(galouti, sprinkle(6, 40, pistachio), sprinkle(4, 40, saffron), mint))),
+    at(
+      0,
+      0,
+      10,
+      around(6, 246, group(galouti, sprinkle(9, 55, pistachio), sprinkle(5, 45, saffron), at(25, -20, 0, mint))),
+    ),
     chutney(brass),
-    at(0, 0, 40, around(6, 325, sprinkle(2, 22, rosePetal))),
-    at(505, 310, 0, onions),
-    at(-510, -300, 0, limeHalf),
+    at(0, 0, 40, around(6, 345, sprinkle(2, 22, rosePetal))),
+    at(465, 305, 0, onions),
+    at(-470, -295, 0, limeHalf),
   ],
   'mutton-chops': [
     planks('#3c4c58 #6a7e88'),
-    at(520, 330, 20, napkin('#a8341e', '#f0e0c4')),
-    plate(glazed('#ece0c8', '#4a2c1a'), 438),
+    at(480, 325, 20, napkin('#a8341e', '#f0e0c4')),
     at(
-      10,
-      360,
-      -90,
-      ...[-44, 44, -22, 22, 0].map((turn) => at(0, 0, turn * 1.05, at(405 - Math.abs(turn) * 1.1, 0, 180, ribChop))),
+      0,
+      0,
+      12,
+      tray(glazed('#ece0c8', '#4a2c1a'), 505, 385, 220, 18),
+      row(156, 0, [boneUp, boneDown, boneUp, boneDown, boneUp]),
     ),
-    at(-225, 255, 0, limeHalf),
-    at(235, 255, 0, sprinkle(3, 25, onionRing)),
-    at(-515, -305, 0, chutney(copper)),
-    sprinkle(100, 300, pepper),
-    sprinkle(55, 320, herbs),
-    at(0, -250, 0, mintSprig),
+    at(-130, 290, 0, limeHalf),
+    at(-455, -300, 0, chutney(copper)),
+    at(120, 290, 0, mintSprig),
+    at(385, -180, 0, sprinkle(4, 25, onionRing)),
+    sprinkle(120, 340, pepper),
+    sprinkle(70, 340, herbs),
+    spread(4, 220, coriander),
   ],
 };

@@ -15,47 +15,47 @@ import {
   rosePetal,
   saffron,
 } from '../parts/garnishes';
-import { baste, drizzle, pour, type Gravy } from '../parts/gravies';
+import { baste, pour, swirl, type Gravy } from '../parts/gravies';
 import { bananaLeaf, napkin, planks, stone } from '../parts/grounds';
-import { chunk, flesh, leg, marrowBone, shred, slashed, trotter } from '../parts/meats';
+import { chunk, flesh, leg, nalli, slashed } from '../parts/meats';
 import { chutney, limeHalf, limeWedge, naan, onionRing, onions, rotis, salan, sheermal } from '../parts/sides';
-import { bowl, brass, clay, copper, glazed, handi, karahi, steel, tray } from '../parts/vessels';
-import { around, at, row, spread, sprinkle, times } from '../relief/layout';
+import { bowl, brass, copper, glazed, karahi, steel, tray } from '../parts/vessels';
+import { around, at, row, spread, sprinkle, sunk, times } from '../relief/layout';
 import { type Piece } from '../relief/scene';
 
-const goldenHaleem: Gravy = { colours: '#a86c1c #d29c3c #e8c068', oil: '#dc8c0c', oiliness: 0.35, body: 0.6 };
-const darkHaleem: Gravy = { colours: '#6e4018 #9c6a30 #bc8e4c', oil: '#c0700c', oiliness: 0.5, body: 0.7 };
-const korma: Gravy = { colours: '#c88c34 #e6b862 #f4d694', oil: '#e08c10', oiliness: 0.45, body: 0.3 };
-const nihari: Gravy = { colours: '#5a220a #8e4214 #b0662a', oil: '#a82c04', oiliness: 0.85, body: 0.12 };
-const paya: Gravy = { colours: '#a8600e #d08e24 #e4b048', oil: '#d0540a', oiliness: 0.8, body: 0.04 };
+const goldenHaleem: Gravy = { colours: '#985c16 #c48c30 #dcb058', oil: '#c8680a', oiliness: 0.4, body: 0.45 };
+const darkHaleem: Gravy = { colours: '#80480f #b47c30 #d0a050', oil: '#c8740a', oiliness: 0.4, body: 0.5 };
+const korma: Gravy = { colours: '#bc7c28 #dca850 #ecc880', oil: '#d87c0c', oiliness: 0.6, body: 0.3 };
+const nihari: Gravy = { colours: '#481a06 #80380e #a85c1c', oil: '#942804', oiliness: 0.85, body: 0.12 };
+const paya: Gravy = { colours: '#8c4a0a #bc7418 #d89c30', oil: '#b84c06', oiliness: 0.8, body: 0.04 };
+
+const trotter = flesh('#481a08 #8c4416 #cc8840', 0.3, 0.2);
 
 export const slowCooked: Record<string, Piece[]> = {
   'chicken-haleem': [
     stone('#3c2850 #644878'),
-    at(520, 330, 20, napkin('#eee2c8', '#b8642a')),
-    at(-520, 300, 50, naan),
-    at(510, -300, 0, limeHalf, at(10, 110, 20, greenChilli)),
+    at(480, 325, 20, napkin('#eee2c8', '#b8642a')),
+    at(-480, 295, 50, naan),
+    at(470, -295, 0, limeHalf, at(10, 110, 20, greenChilli)),
     bowl(glazed('#2a8088', '#f0e4c8'), 418, 40),
-    pour(goldenHaleem, 375, 84),
-    spread(260, 310, shred('#c08c3c #ecc880')),
-    baste(goldenHaleem, 345, 0.7),
-    drizzle('#e8960c', 260, 2, 11),
-    sprinkle(90, 115, friedOnion),
-    at(-150, -110, 0, sprinkle(20, 60, ginger)),
-    at(160, -90, 0, spread(8, 60, chilliRing)),
-    at(-110, 150, 0, sprinkle(7, 55, coriander)),
-    at(140, 140, -45, limeWedge),
+    pour(goldenHaleem, 378, 90),
+    swirl(340, '#d07808'),
+    sprinkle(170, 125, friedOnion),
+    at(-165, -125, 0, sprinkle(28, 70, ginger)),
+    at(170, -120, 0, sprinkle(15, 75, chilliRing)),
+    at(-140, 160, 0, sprinkle(11, 70, coriander)),
+    at(160, 150, -45, limeHalf),
     sprinkle(30, 290, herbs),
   ],
   'chicken-korma': [
     stone('#561424 #8a2c40'),
-    at(-520, -330, 20, napkin('#eee0c4', '#a8782a')),
-    at(520, -310, 0, sheermal),
-    at(-505, 310, 0, spread(5, 70, cardamom), sprinkle(7, 110, rosePetal)),
+    at(-480, -325, 20, napkin('#eee0c4', '#a8782a')),
+    at(480, -305, 0, sheermal),
+    at(-465, 305, 0, spread(5, 70, cardamom), sprinkle(7, 110, rosePetal)),
     karahi(steel, brass, 20),
-    pour(korma, 392, 76),
-    at(0, 0, 20, around(3, 135, at(0, 0, 62, leg(flesh('#8e4a14 #cc8c3c #ecc078', 0.25, 0.25), 190)))),
-    baste(korma, 255, 0.36),
+    pour(korma, 394, 84),
+    at(0, 0, 20, around(3, 150, at(0, 0, 62, leg(flesh('#7c380c #c47c2c #ecb868', 0.45, 0.25), 225)))),
+    baste(korma, 345, 0.36),
     spread(24, 290, almond),
     sprinkle(40, 260, pistachio),
     sprinkle(36, 250, saffron),
@@ -64,47 +64,51 @@ export const slowCooked: Record<string, Piece[]> = {
   ],
   'mutton-nihari': [
     planks('#1c3c48 #3a6874'),
-    at(-520, 330, -25, napkin('#d8a030', '#6a2414')),
-    at(530, 300, -55, naan),
-    at(-505, -300, 0, limeHalf, at(0, 110, -20, greenChilli)),
+    at(-480, 325, -25, napkin('#d8a030', '#6a2414')),
+    at(490, 295, -55, naan),
+    at(-465, -295, 0, limeHalf, at(0, 110, -20, greenChilli)),
     bowl(glazed('#f2e8d4', '#24488a'), 420, 40),
-    pour(nihari, 378, 84),
-    at(0, 0, 55, around(2, 195, chunk(flesh('#38140a #74341a #a8643a', 0, 0.1), 78))),
-    at(15, -10, -35, leg(flesh('#38140a #74341a #a8643a', 0.15, 0.1), 275, 0.44)),
-    baste(nihari, 330, 0.22),
-    at(-120, -150, 0, marrowBone(40)),
-    at(-50, 30, 0, sprinkle(26, 115, ginger)),
+    pour(nihari, 380, 92),
+    at(0, 0, 55, around(2, 222, chunk(flesh('#3c1408 #904018 #cc8040', 0.2, 0.1), 88))),
+    at(15, -10, -35, leg(flesh('#3c1408 #904018 #cc8040', 0.15, 0.1), 305, 0.42)),
+    baste(nihari, 345, 0.25),
+    at(-50, 30, 0, sprinkle(18, 110, ginger)),
     spread(14, 270, chilliRing),
     spread(7, 240, coriander),
     sprinkle(36, 300, herbs),
   ],
   'mutton-haleem': [
     stone('#174a34 #327450'),
-    at(520, -330, -20, napkin('#efe2c6', '#9a2c20')),
-    at(-510, -300, 0, limeHalf),
-    at(-505, 310, 0, onions),
-    at(510, 310, 0, spread(2, 50, mintSprig)),
-    handi(clay),
-    pour(darkHaleem, 368, 52),
-    spread(300, 305, shred('#6a3818 #b07c44')),
-    baste(darkHaleem, 335, 0.65),
-    drizzle('#dc920e', 280, 2.2, 12),
-    sprinkle(130, 170, friedOnion),
-    spread(11, 200, cashew),
-    at(170, 160, -40, limeWedge),
+    at(480, -325, -20, napkin('#efe2c6', '#9a2c20')),
+    at(-470, -295, 0, limeHalf),
+    at(-465, 305, 0, onions),
+    at(470, 305, 0, spread(2, 50, mintSprig)),
+    bowl(glazed('#f2e8d4', '#8a2c1c'), 420, 36),
+    pour(darkHaleem, 384, 92),
+    swirl(345, '#ac5004'),
+    sprinkle(190, 150, friedOnion),
+    spread(14, 200, cashew),
+    at(185, 175, -40, limeWedge),
+    at(-190, -130, 0, sprinkle(5, 45, coriander)),
     spread(6, 240, mint),
     mintSprig,
     sprinkle(36, 290, herbs),
   ],
   'mutton-paya': [
-    stone('#8c3a22 #bc6440'),
-    at(520, 330, 25, napkin('#1e3c5c', '#eadcc0')),
-    at(-520, -290, 0, rotis),
-    at(-505, 310, 0, limeHalf),
+    stone('#6c8068 #9cac8c'),
+    at(480, 325, 25, napkin('#1e3c5c', '#eadcc0')),
+    at(-480, -285, 0, rotis),
+    at(-465, 305, 0, limeHalf),
     bowl(glazed('#22282c', '#c8a868'), 420, 40),
-    pour(paya, 378, 82),
-    at(0, 0, -35, row(10, 165, times(3, trotter(flesh('#7a3c14 #bc7c3c #e2b474', 0, 0.1))))),
-    baste(paya, 335, 0.2),
+    pour(paya, 380, 90),
+    sunk(
+      8,
+      at(-120, -150, -150, nalli(trotter, 112)),
+      at(165, -70, -65, nalli(trotter, 116)),
+      at(-165, 105, 125, nalli(trotter, 104)),
+      at(80, 165, 10, nalli(trotter, 112)),
+    ),
+    baste(paya, 350, 0.34),
     sprinkle(16, 200, ginger),
     spread(8, 280, chilliRing),
     spread(8, 270, coriander),
@@ -115,11 +119,11 @@ export const slowCooked: Record<string, Piece[]> = {
     stone('#161e3c #303e68'),
     at(0, 0, -24, tray(brass, 520, 350, 300, 22), bananaLeaf(455, 290, 2.4)),
     at(0, 0, -24, row(130, 0, times(5, at(0, 205, 0, sprinkle(3, 30, onionRing))))),
-    at(0, -10, -24, leg(slashed(flesh('#3e1408 #8c3a12 #c4702a', 0.52, 0.6), '#b87048', 5), 430, 0.44)),
+    at(0, -10, -24, leg(slashed(flesh('#3e1206 #983e10 #d47c28', 0.6, 0.5), '#d89058', 4), 445, 0.46)),
     at(-110, 30, 0, sprinkle(24, 170, almond), sprinkle(30, 180, pistachio), sprinkle(40, 200, herbs), mintSprig),
     at(130, -235, 0, limeHalf),
     at(300, 30, -20, limeWedge),
-    at(-500, -310, 0, chutney(copper)),
-    at(505, 315, 0, salan(copper)),
+    at(-460, -305, 0, chutney(copper)),
+    at(465, 310, 0, salan(copper)),
   ],
 };

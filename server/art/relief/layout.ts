@@ -12,6 +12,12 @@ export const at =
   (scene, spot) =>
     group(...pieces)(scene, offset(spot, u, v, (degrees / 360) * TAU));
 
+/** Pushes pieces down into the gravy or rice below. */
+export const sunk =
+  (depth: number, ...pieces: Piece[]): Piece =>
+  (scene, spot) =>
+    group(...pieces)(scene, { ...spot, depth });
+
 /** Builds a piece afresh each time it is laid, so that no two copies are alike. */
 export const varied =
   (make: () => Piece): Piece =>
@@ -33,7 +39,7 @@ export const spread =
   (count: number, radius: number, piece: Piece): Piece =>
   (scene, spot) => {
     const start = random(0, TAU);
-    const slack = (0.25 * radius) / Math.sqrt(count);
+    const slack = (0.3 * radius) / Math.sqrt(count);
     for (let i = count - 1; i >= 0; i--) {
       const [reach, turn] = [radius * Math.sqrt((i + 0.3) / (count - 0.7)), start + i * 2.39996];
       const [u, v] = [reach * Math.cos(turn) + random(-slack, slack), reach * Math.sin(turn) + random(-slack, slack)];

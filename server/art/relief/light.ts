@@ -2,14 +2,15 @@ import { clamp, distance, ease, lerp } from './maths';
 import { blur, COLUMNS, DENSITY, ROWS, type Scene } from './scene';
 
 /** Unit vector towards the window, which is above the top left of the picture. */
-const WINDOW = { x: -0.43, y: -0.53, z: 0.73 };
+const WINDOW = { x: -0.48, y: -0.6, z: 0.64 };
 const WINDOW_TINT = [1.04, 1, 0.94];
+const ROOM_LIGHT = [0.42, 0.36, 0.29];
 /** Food scatters red light furthest, which keeps its shadows warm. */
-const SCATTER = [0.42, 0.26, 0.14];
+const SCATTER = [0.45, 0.33, 0.2];
 
 /** How much of the window each sample sees, from shadows swept down the picture at several angles. */
 function daylight(height: Float32Array): Float32Array {
-  const rays = Array.from({ length: 9 }, (_, i) => ({ drift: 0.3 + i * 0.14, rise: 0.75 + ((i * 4) % 9) * 0.11 }));
+  const rays = Array.from({ length: 9 }, (_, i) => ({ drift: 0.3 + i * 0.14, rise: 0.55 + ((i * 4) % 9) * 0.09 }));
   const lit = new Float32Array(height.length);
   for (const { drift, rise } of rays) {
     const drop = (rise * distance(1, drift)) / DENSITY;
@@ -34,7 +35,7 @@ function openness(height: Float32Array): Float32Array {
   const open = new Float32Array(height.length).fill(1);
   for (const radius of [3, 11, 36]) {
     const around = blur(height, radius);
-    for (let i = 0; i < open.length; i++) open[i]! *= 1 - 0.42 * clamp((around[i]! - height[i]!) / radius);
+    for (let i = 0; i < open.length; i++) open[i]! *= 1 - 0.5 * clamp((around[i]! - height[i]!) / radius);
   }
   return open;
 }
@@ -62,11 +63,12 @@ export function light({ height, colour, gloss, metal }: Scene): Uint8ClampedArra
     const facing = (WINDOW.z - dx * WINDOW.x - dy * WINDOW.y) * up;
     const reflected = 2 * up * facing - WINDOW.z;
     const opposite = 2 * up * up * (0.6 - dx * 0.6 - dy * 0.53) - 0.6;
-    direct[i] = clamp(facing * 0.9 + 0.1) * lit[i]!;
-    const sharp = ease(0.93, 0.985, reflected) * gloss[i]! ** 2 * 0.62;
-    const sheen = ease(0.65, 1, reflected) ** 2 * gloss[i]! * 0.05;
+    direct[i] = clamp(facing * 0.96 + 0.04) * lit[i]!;
+    const sharp = ease(0.91, 0.985, reflected) * gloss[i]! ** 3 * 0.8;
+    const sheen = ease(0.6, 1, reflected) ** 2 * gloss[i]! * 0.045;
     glint[i] = (sharp + sheen) * lit[i]! + ease(0.9, 1, opposite) * gloss[i]! ** 2 * 0.045 * open[i]!;
-    mirror[i] = 0.2 + 1.7 * ease(0.45, 1, reflected) ** 2 * (0.15 + lit[i]!) + 0.85 * ease(0.45, 1, opposite);
+    const room = 0.1 + 0.75 * ease(0, 1, Math.sin(up * 9 + (dx - dy) * up * 3.2)) + 0.9 * ease(0.55, 1, opposite);
+    mirror[i] = room + 2 * ease(0.5, 1, reflected) ** 2 * (0.15 + lit[i]!);
   }
 
   const glow = blur(direct, 4);
@@ -74,10 +76,10 @@ export function light({ height, colour, gloss, metal }: Scene): Uint8ClampedArra
   for (let i = 0; i < height.length; i++) {
     const x = (i % COLUMNS) / COLUMNS - 0.44;
     const y = i / COLUMNS / ROWS - 0.42;
-    const exposure = 1.1 - 0.6 * (x * x + 0.7 * y * y);
+    const exposure = 1.12 - 0.8 * (x * x + 0.7 * y * y);
     for (let c = 0; c < 3; c++) {
       const key = lerp(direct[i]!, glow[i]!, SCATTER[c]!) * WINDOW_TINT[c]!;
-      const matte = key * 0.95 + 0.38 * open[i]! ** (1.7 - 1.6 * SCATTER[c]!);
+      const matte = key * 1.17 + ROOM_LIGHT[c]! * open[i]! ** (1.7 - 1.6 * SCATTER[c]!);
       const value = (colour[i * 3 + c]! * lerp(matte, mirror[i]! * open[i]!, metal[i]!) + glint[i]!) * exposure;
       const rolledOff = value < 0.7 ? value : 0.7 + 0.3 * Math.tanh((value - 0.7) / 0.4);
       pixels[i * 3 + c] = 255 * rolledOff ** (1 / 2.2);

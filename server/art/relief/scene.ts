@@ -2,16 +2,18 @@ import { type Colour } from './colour';
 import { clamp, lerp } from './maths';
 
 export const PICTURE = { width: 1200, height: 900 };
-/** Samples per picture pixel along each axis; the surplus smooths edges when scaled down. */
-export const DENSITY = 1.5;
-export const COLUMNS = PICTURE.width * DENSITY;
-export const ROWS = PICTURE.height * DENSITY;
+/** More samples than the picture has pixels, which smooths edges when it is scaled down. */
+export const COLUMNS = PICTURE.width * 1.5;
+export const ROWS = PICTURE.height * 1.5;
+/** Samples per table unit. The picture shows 1080 by 810 units, and a serving dish is a little over 800 across. */
+export const DENSITY = COLUMNS / 1080;
 
-/** A position in picture pixels from the centre, with a turn in radians. */
+/** A position in table units from the centre, with a turn in radians and a depth below the surface. */
 export interface Spot {
   x: number;
   y: number;
   angle: number;
+  depth: number;
 }
 
 /** What one sample becomes. `cover` below 1 lets the old surface show through. */
@@ -33,9 +35,9 @@ const toColumn = (x: number): number => clamp(Math.round(x * DENSITY + COLUMNS /
 const toRow = (y: number): number => clamp(Math.round(y * DENSITY + ROWS / 2), 0, ROWS - 1);
 
 /** The spot at (u, v) in `spot`'s own axes, turned by a further `turn`. */
-export function offset({ x, y, angle }: Spot, u: number, v: number, turn = 0): Spot {
+export function offset({ x, y, angle, depth }: Spot, u: number, v: number, turn = 0): Spot {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return { x: x + u * cos - v * sin, y: y + u * sin + v * cos, angle: angle + turn };
+  return { x: x + u * cos - v * sin, y: y + u * sin + v * cos, angle: angle + turn, depth };
 }
 
 /** A table seen from above, as a relief: every sample has a height, a colour and a finish. */
@@ -77,7 +79,7 @@ export class Scene {
   }
 }
 
-/** A softened copy of one of the scene's layers; `radius` is in picture pixels. */
+/** A softened copy of one of the scene's layers; `radius` is in table units. */
 export function blur(layer: Float32Array, radius: number): Float32Array {
   const reach = Math.max(1, Math.round(radius * DENSITY));
   // Each pass averages along rows and transposes, so two passes make a box blur and four a tent.

@@ -41,7 +41,7 @@ export function solid(body: Body, form: (along: number, across: number) => numbe
     const supports = [-0.8, -0.4, 0, 0.4, 0.8].flatMap((a) =>
       [-0.5, 0, 0.5].map((b) => probe(a, b) - a * length * tiltU - b * width * tiltV),
     );
-    const base = lerp(supports.reduce((a, b) => a + b) / supports.length, Math.max(...supports), perch);
+    const base = lerp(supports.reduce((a, b) => a + b) / supports.length, Math.max(...supports), perch) - spot.depth;
 
     scene.paint(spot, length + wander, width + wander + Math.abs(bend), (x, y, under) => {
       const [u, v] = [x + shift, y - shift];
