@@ -24,3 +24,9 @@ export function invalidInput(field: string, message: string): ApiError {
 export function notFound(thing: string): ApiError {
   return new ApiError('not_found', `We could not find that ${thing}.`);
 }
+
+export function tooManyRequests(cause: string, waitMs: number): ApiError {
+  const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+  const wait = retryAfterSeconds < 120 ? `${retryAfterSeconds} s` : `${Math.ceil(retryAfterSeconds / 60)} minutes`;
+  return new ApiError('too_many_requests', `${cause} Try again in ${wait}.`, { retryAfterSeconds });
+}

@@ -28,7 +28,7 @@ export interface Context {
 /** A context for a command: its announcements wait in the database for a running server to send. */
 export async function openContext(settings: Settings, log: Logger, clock: Clock = Date): Promise<Context> {
   const db = await openDatabase(settings, log);
-  const secret = await settleStoredSetting(db, 'secret', randomBytes(32).toString('base64url'));
+  const secret = settings.SECRET ?? (await settleStoredSetting(db, 'secret', randomBytes(32).toString('base64url')));
   return { db, settings, clock, log, secret, gateway: null, announce: (announcement) => leaveNotice(db, announcement) };
 }
 

@@ -1,3 +1,4 @@
+import { sweepCodes } from './accounts/codes';
 import type { Context } from './context';
 import type { Edition } from './edition';
 import { blankDueOrders } from './orders/personal-data';
@@ -9,7 +10,7 @@ import { sendNotices } from './tracking/notices';
 type Job = (context: Context) => Promise<void>;
 
 /** Each finds its work in the database and claims it there, so a restart or a second process loses and repeats none. */
-const JOBS: Job[] = [sendNotices, expireUnpaidOrders, blankDueOrders, makeDueRefunds, postponeLateOrders];
+const JOBS: Job[] = [sendNotices, expireUnpaidOrders, blankDueOrders, makeDueRefunds, postponeLateOrders, sweepCodes];
 
 export function scheduleDueWork(
   context: Context,

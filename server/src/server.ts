@@ -1,10 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { type Clock, type Context, openContext } from './context';
-import { settleStoredSetting } from './db/stored-settings';
+import { claimDatabase } from './db/mode';
 import { scheduleDueWork } from './due-work';
 import type { Edition } from './edition';
 import { buildApp } from './http/app';
+import { WEB_ROOT } from './http/web-app';
 import { createLog, type Logger } from './log';
 import type { Settings } from './settings';
 import { attachSockets } from './tracking/sockets';
@@ -14,6 +15,8 @@ export interface ServerOptions {
   edition: Edition;
   clock?: Clock;
   log?: Logger;
+  /** The folder of the exported web app. */
+  webRoot?: string;
 }
 
 export interface RunningServer {
@@ -26,16 +29,14 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-export async function startServer({ settings, edition, clock, log }: ServerOptions): Promise<RunningServer> {
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { settings, edition, clock, log, webRoot = WEB_ROOT } = options;
   const context = await openContext(settings, log ?? createLog(settings.LOG_LEVEL), clock);
   let app: FastifyInstance | undefined;
   try {
-    const mode = await settleStoredSetting(context.db, 'mode', edition.mode);
-    if (mode !== edition.mode) {
-      throw new Error(`This database holds ${mode} data. Point DATA_DIR or DATABASE_URL at another one.`);
-    }
+    await claimDatabase(context.db, edition.mode);
     context.gateway = edition.gateway;
-    app = await buildApp(context, edition);
+    app = await buildApp(context, edition, webRoot);
     context.announce = attachSockets(app, context);
     await edition.prepare?.(context);
     await app.listen({ port: settings.PORT, host: edition.host });

@@ -1,7 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { packageVersion } from '../package-root';
+import { addCheckCommand } from './check';
+import { addDemoCommand } from './demo';
 import { addImportCommands } from './import';
+import { addServeCommand } from './serve';
 
 // Each command loads its libraries in its action, so that --help and the light commands start quickly.
 const program = new Command('chicken-mutton')
@@ -9,6 +12,9 @@ const program = new Command('chicken-mutton')
   .version(packageVersion)
   .showHelpAfterError('Add --help to see how this command is used.');
 
+addDemoCommand(program);
+addServeCommand(program);
+addCheckCommand(program);
 addImportCommands(program);
 
 // A reader such as `head` may leave before the output ends.

@@ -24,9 +24,9 @@ export interface SignInCodeRow {
   codeHash: string | null;
   expiresAt: Moment;
   tries: number;
-  sentAt: Moment;
-  windowStartedAt: Moment;
-  sentInWindow: number;
+  resendAt: Moment;
+  /** Codes sent since this phone or e-mail last signed in. */
+  unusedCount: number;
 }
 
 export interface AddressRow {

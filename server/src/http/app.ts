@@ -1,40 +1,34 @@
-import { ERROR_STATUS } from '@chicken-mutton/core/contract';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { notFound } from '../api-error';
+import { addAddressRoutes } from '../accounts/address-routes';
+import { addAccountRoutes } from '../accounts/routes';
 import type { Context } from '../context';
 import { addCoverageRoutes } from '../coverage/routes';
 import type { Edition } from '../edition';
+import { addPhotoRoutes } from '../menu/photo-routes';
 import { addMenuRoutes } from '../menu/routes';
 import { addOrderRoutes } from '../orders/routes';
 import { addPaymentRoutes } from '../payments/routes';
 import { addTrackingRoutes } from '../tracking/routes';
 import { checkAccess } from './access';
+import { addAdmission } from './admission';
 import type { Api } from './api';
-import { toApiError } from './errors';
+import { addConfigRoutes } from './config-routes';
+import { addOpenApi } from './openapi';
+import { addSecurityHeaders } from './security-headers';
+import { createShell } from './shell';
+import { addStreetsRoute } from './streets';
+import { addWebApp } from './web-app';
 
-const BODY_LIMIT_BYTES = 32 * 1024;
-
-export async function buildApp(context: Context, edition: Edition): Promise<FastifyInstance> {
-  const app = Fastify({
-    loggerInstance: context.log as FastifyBaseLogger,
-    // Fastify's own request lines hold the URL and the caller's address.
-    logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: BODY_LIMIT_BYTES,
-  });
+export async function buildApp(context: Context, edition: Edition, webRoot: string): Promise<FastifyInstance> {
+  const { settings } = context;
+  const app = createShell(context.log, edition.encryption?.certificate);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler((error, request, reply) => {
-    const refusal = toApiError(error, request.log);
-    return reply.code(ERROR_STATUS[refusal.code]).send(refusal.toReply());
-  });
-  app.setNotFoundHandler(() => {
-    throw notFound('page');
-  });
-  app.addHook('onResponse', async (request, reply) => {
-    const { method, routeOptions } = request;
-    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
-  });
+  await addSecurityHeaders(app, edition);
+  await addAdmission(app, settings.RATE_LIMIT_SCALE, edition.encryption);
+  addPhotoRoutes(app, context);
+  await addWebApp(app, webRoot, settings.MAP_TILE_URL);
 
   await app.register(
     async (api: Api) => {
@@ -43,6 +37,11 @@ export async function buildApp(context: Context, edition: Edition): Promise<Fast
         reply.header('x-server-time', context.clock.now()).header('cache-control', 'no-store');
         request.caller = await checkAccess(context.db, request);
       });
+      await addOpenApi(api);
+      await addStreetsRoute(api, settings.MAP_STREETS_FILE);
+      addConfigRoutes(api, context, edition);
+      addAccountRoutes(api, context, edition);
+      addAddressRoutes(api, context);
       addCoverageRoutes(api, context);
       addMenuRoutes(api, context);
       addOrderRoutes(api, context);

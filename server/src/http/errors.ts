@@ -1,3 +1,7 @@
+import { STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { ERROR_STATUS } from '@chicken-mutton/core/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ApiError, invalidInput } from '../api-error';
 import { isOutage } from '../db/engine';
@@ -23,4 +27,23 @@ export function toApiError(error: unknown, log: Pick<Logger, 'error'>): ApiError
   return isOutage(error as Error)
     ? new ApiError('unavailable', 'Our server cannot save or read just now. Please try again in a moment.')
     : new ApiError('internal', 'Something went wrong on our side. Please try again.');
+}
+
+function errorHeaders({ details: { retryAfterSeconds } }: ApiError): Record<string, string | number> {
+  return { 'cache-control': 'no-store', ...(retryAfterSeconds && { 'retry-after': retryAfterSeconds }) };
+}
+
+export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = toApiError(error, request.log);
+  reply.code(ERROR_STATUS[refusal.code]).headers(errorHeaders(refusal)).send(refusal.toReply());
+}
+
+/** For a connection that never became a Fastify request. */
+export function writeError(socket: Duplex, refusal: ApiError): void {
+  if (!socket.writable) return void socket.destroy();
+  const status = ERROR_STATUS[refusal.code];
+  const headers = { connection: 'close', 'content-type': 'application/json', ...errorHeaders(refusal) };
+  const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}`);
+  const reply = [`HTTP/1.1 ${status} ${STATUS_CODES[status]}`, ...lines, '', JSON.stringify(refusal.toReply())];
+  socket.end(reply.join('\r\n'), () => socket.destroy());
 }

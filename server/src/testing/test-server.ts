@@ -59,7 +59,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         ...options.environment,
         PORT: `${port}`,
       }),
-      edition: { ...demoEdition(), ...options.edition },
+      edition: { ...demoEdition({ photos: false }), ...options.edition },
       log: createLog('info', { write: (line) => void logLines.push(line) }),
       clock,
     });

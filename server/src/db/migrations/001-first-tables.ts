@@ -39,8 +39,8 @@ const tables = (bytes: string): string[] => [
   `create index "sessionsByUser" on "sessions" ("userId")`,
   `create table "signInCodes" (
     "subjectHash" text primary key, "codeHash" text, "expiresAt" bigint not null, "tries" integer not null,
-    "sentAt" bigint not null, "windowStartedAt" bigint not null, "sentInWindow" integer not null)`,
-  `create index "signInCodesBySentAt" on "signInCodes" ("sentAt")`,
+    "resendAt" bigint not null, "unusedCount" integer not null)`,
+  `create index "signInCodesByExpiry" on "signInCodes" ("expiresAt")`,
   `create table "addresses" (
     "id" text primary key, "userId" text not null references "users" on delete cascade,
     "label" text not null, "line1" text not null, "line2" text, "landmark" text,
