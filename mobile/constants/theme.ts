@@ -22,6 +22,11 @@ export const colors = {
   danger: '#B91C1C',
   'danger-tint': '#FEF2F2',
   'non-veg': '#8A3B12',
+  /** Maps. */
+  land: '#F3EFE8',
+  'land-line': '#DED7CB',
+  'main-road': '#FFF1CC',
+  'main-road-edge': '#E8CF94',
   scrim: 'rgba(15, 23, 42, 0.55)',
   veil: 'rgba(255, 255, 255, 0.18)',
   transparent: 'transparent',
