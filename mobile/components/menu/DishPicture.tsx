@@ -1,28 +1,57 @@
 import type { Dish } from '@chicken-mutton/core';
 import { Image } from 'expo-image';
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Drumstick from 'lucide-react-native/icons/drumstick';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
 import { serverUrl } from '@/lib/api/client';
+import { CATEGORY_ICONS } from './labels';
+
+// A blur has no detail, and browsers decode it in script at 32 × 32 unless told otherwise.
+const BLUR_SIZE = { width: 8, height: 6 };
+const GREYED: ViewStyle = { opacity: 0.5, filter: 'grayscale(1)' };
 
 interface DishPictureProps {
-  dish: Pick<Dish, 'category'> & Partial<Pick<Dish, 'thumbnailUrl' | 'blurhash'>>;
+  dish: Pick<Dish, 'category'> & Partial<Pick<Dish, 'thumbnailUrl' | 'imageUrl' | 'blurhash' | 'available'>>;
   /** Gives the size and the corners. */
   className: string;
+  /** Draws the large version over the thumbnail, which stands in while it loads and offline. */
+  large?: boolean;
 }
 
-/** A dish's thumbnail, or a warm tile when it has none. Decorative: the dish's name is always beside it. */
-export function DishPicture({ dish, className }: DishPictureProps): ReactElement {
+/** A dish's picture, grey when sold out, or a warm tile when it has none. Decorative: its name is always beside it. */
+export function DishPicture({ dish, className, large = false }: DishPictureProps): ReactElement {
+  const { category, thumbnailUrl, imageUrl, blurhash, available = true } = dish;
   return (
-    <View aria-hidden className={classes('items-center justify-center overflow-hidden bg-brand-soft', className)}>
-      {dish.thumbnailUrl ? (
-        <Image source={serverUrl(dish.thumbnailUrl)} alt="" style={StyleSheet.absoluteFill} />
+    <View
+      aria-hidden
+      className={classes('items-center justify-center overflow-hidden bg-brand-soft', className)}
+      style={available ? undefined : GREYED}
+    >
+      {thumbnailUrl ? (
+        <Image
+          source={serverUrl(thumbnailUrl)}
+          placeholder={blurhash ? { blurhash, ...BLUR_SIZE } : undefined}
+          placeholderContentFit="cover"
+          recyclingKey={thumbnailUrl}
+          cachePolicy="memory-disk"
+          loading="eager"
+          draggable={false}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
-        <Icon icon={dish.category === 'chicken' ? Drumstick : CookingPot} size={24} color="brand" />
+        <Icon icon={CATEGORY_ICONS[category]} size={24} color="brand" />
       )}
+      {large && imageUrl ? (
+        <Image
+          source={serverUrl(imageUrl)}
+          loading="eager"
+          draggable={false}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }
