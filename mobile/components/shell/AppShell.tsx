@@ -20,6 +20,9 @@ import { useSession } from '@/store/session';
 const CustomerLiveSync = lazy(async () => ({
   default: (await import('@/components/tracking/CustomerLiveSync')).CustomerLiveSync,
 }));
+const CheckoutSync = lazy(async () => ({
+  default: (await import('@/components/checkout/CheckoutSync')).CheckoutSync,
+}));
 
 /** Work that goes on under every screen, starting once the first screen has been passed. */
 function Background(): ReactElement | null {
@@ -35,6 +38,7 @@ function Background(): ReactElement | null {
   return (
     <Suspense>
       <CustomerLiveSync key={user?.id} />
+      <CheckoutSync />
     </Suspense>
   );
 }

@@ -1,0 +1,49 @@
+import { isSameLine, setLineQty, type Cart, type Order } from '@chicken-mutton/core';
+import { router } from 'expo-router';
+import { resetTo } from '@/lib/navigation';
+import { useCart } from '@/store/cart';
+import { useCheckoutChoices } from '@/store/checkout';
+import { usePlacement, useProgress, type Setback } from '@/store/placement';
+import { showToast } from '@/store/toast';
+
+/** Opens tracking with only Home behind it. */
+export function showTracking(orderId: string): void {
+  resetTo('/home');
+  router.push({ pathname: '/track', params: { id: orderId } });
+}
+
+/** Takes out what was ordered. Anything added while the order was in doubt stays. */
+export async function takeFromCart({ lines }: Order): Promise<void> {
+  const without = (cart: Cart): Cart =>
+    lines.reduce((rest, ordered) => {
+      const held = rest.lines.find((line) => isSameLine(line, ordered));
+      return held ? setLineQty(rest, held, held.qty - ordered.qty) : rest;
+    }, cart);
+  await Promise.all([
+    useCart.save(without),
+    useCheckoutChoices.save(({ typed }) => ({ typed: { ...typed, note: '' } })),
+  ]);
+}
+
+function setbackOf({ paymentStatus, cancelReason, events }: Order): Setback {
+  const money = paymentStatus === 'refunded' ? 'Your payment is being refunded' : 'Nothing was charged';
+  const after = `${money}, and your cart is as you left it.`;
+  return events.at(-1)?.actorId === 'system'
+    ? { tone: 'danger', title: 'Payment failed', message: [cancelReason, after].filter(Boolean).join(' ') }
+    : { tone: 'neutral', title: 'Order cancelled', message: after };
+}
+
+/** Acts on the end of this device's unpaid order, wherever in the app the customer is by then. */
+export async function concludePayment(order: Order, pathname: string): Promise<void> {
+  if (usePlacement.getState().unpaid?.orderId !== order.id) return;
+  const wasPaying = useProgress.getState().payingFor === order.id;
+  const reachedKitchen = order.sentToKitchenAt !== null;
+  useProgress.setState({ payingFor: null, setback: reachedKitchen ? null : setbackOf(order) });
+
+  if (!reachedKitchen) {
+    if (wasPaying && pathname !== '/checkout') router.replace('/checkout');
+  } else if (pathname === '/checkout' || pathname === '/cart') showTracking(order.id);
+  else if (pathname !== '/track') showToast('Payment received. Your order has gone to the kitchen.');
+
+  await Promise.all([reachedKitchen && takeFromCart(order), usePlacement.save({ unpaid: null })]);
+}
