@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { DeviceProblem } from './errors';
 
-const DEVELOPMENT_PORT = 4000;
+const DEVELOPMENT_PORT = process.env.EXPO_PUBLIC_DEMO_PORT ?? 4000;
 
 /** Where the server is, without a trailing slash. Throws when a release build has no HTTPS address. */
 export function serverOrigin(): string {

@@ -1,0 +1,4 @@
+import { runCommand, setUp } from './set-up.js';
+
+await setUp();
+await runCommand(['demo', ...process.argv.slice(2)]);
