@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { Change, ImportResult } from '../spreadsheets/changes';
-import { progress, table } from './output';
+import { print, progress, table } from './output';
 import { withContext } from './with-context';
 
 const KINDS: Change['kind'][] = ['added', 'changed', 'retired'];
@@ -17,9 +17,9 @@ function printResult(thing: string, { changes, unchanged, notes }: ImportResult,
     ...all.slice(0, LISTED_OF_EACH_KIND).map(({ name, detail }) => [kind, name, detail]),
     ...(all.length > LISTED_OF_EACH_KIND ? [[kind, `and ${all.length - LISTED_OF_EACH_KIND} more`, '']] : []),
   ]);
-  if (rows.length > 0) console.log(table(['', thing, 'Details'], rows));
+  if (rows.length > 0) print(table(['', thing, 'Details'], rows));
   const counts = [...groups.map(({ kind, all }) => `${all.length} ${kind}`), `${unchanged} unchanged`].join(', ');
-  console.log([`${counts}.`, ...notes, ...(dryRun ? ['This was a dry run. Nothing was saved.'] : [])].join('\n'));
+  print(`${counts}.`, ...notes, ...(dryRun ? ['This was a dry run. Nothing was saved.'] : []));
 }
 
 export function addImportCommands(program: Command): void {

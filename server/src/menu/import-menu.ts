@@ -4,11 +4,12 @@ import type { Context } from '../context';
 import { chunks } from '../db/chunks';
 import { takeTurn } from '../db/engine';
 import { type Database, type DishRow, toFlag } from '../db/tables';
+import type { Progress } from '../progress';
 import { type Change, differences, givenOr, type ImportOptions, type ImportResult } from '../spreadsheets/changes';
 import type { TableSource } from '../spreadsheets/read-table';
 import { kitchenNamed, markMenuChanged } from './kitchens';
 import { dishKey, type FileDish, type MenuFile, readMenuFile } from './menu-file';
-import { type Photo, preparePhotos, type Progress, settlePhotos } from './menu-photos';
+import { type Photo, preparePhotos, settlePhotos } from './menu-photos';
 
 const LABELS = {
   ...{ name: 'spelling', description: 'description', largePhoto: 'photo', photoCredit: 'photo credit' },

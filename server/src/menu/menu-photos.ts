@@ -4,6 +4,7 @@ import { basename, dirname, isAbsolute, join, relative, resolve, sep } from 'nod
 import { nameKey } from '@chicken-mutton/core';
 import { chunks } from '../db/chunks';
 import type { Database, DishRow, Tables } from '../db/tables';
+import type { Progress } from '../progress';
 import { BadCell, quoted } from '../spreadsheets/cells';
 import type { MenuFile } from './menu-file';
 
@@ -18,8 +19,6 @@ export interface Photo {
   /** Empty when the database has them already. */
   files: Tables['photos'][];
 }
-
-export type Progress = (done: number, total: number) => void;
 
 async function storedPhoto(db: Database, name: string): Promise<Photo | undefined> {
   const columns = await db
