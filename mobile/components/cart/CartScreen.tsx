@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BillSummary } from '@/components/orders/BillSummary';
+import { ReorderNotice } from '@/components/orders/ReorderNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -71,6 +72,7 @@ export function CartScreen(): ReactElement {
         <EmptyCart />
       ) : (
         <>
+          <ReorderNotice />
           <Card flush>
             <View role="list" aria-label="Dishes in your cart">
               {lines.map((line) => (

@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category, type Coverage, type Menu } from '@chicken-mutton/core';
 import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { OrderAgainCard } from '@/components/orders/OrderAgainCard';
 import { OrdersOnTheirWay } from '@/components/tracking/OrdersOnTheirWay';
 import { classes } from '@/components/ui/classes';
 import { Segments } from '@/components/ui/Segments';
@@ -73,7 +74,9 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
   );
   const toggle = useCallback(
     (filter: DishFilter) =>
-      change({ filters: filters.includes(filter) ? filters.filter((other) => other !== filter) : [...filters, filter] }),
+      change({
+        filters: filters.includes(filter) ? filters.filter((other) => other !== filter) : [...filters, filter],
+      }),
     [change, filters],
   );
   const jump = useCallback((group: string): void => {
@@ -87,6 +90,7 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
         <View className={classes('gap-3 px-gutter', (!area.served || groups[0]?.title === null) && 'pt-3')}>
           <AreaNotice area={area} kitchen={kitchen} />
           <OrdersOnTheirWay />
+          <OrderAgainCard />
         </View>
       ),
     [searching, area, kitchen, groups],

@@ -1,6 +1,30 @@
+import { router } from 'expo-router';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
+import { OrdersOnTheirWay } from '@/components/tracking/OrdersOnTheirWay';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/store/session';
+import { OrderHistory } from './OrderHistory';
 
 export function OrdersScreen(): ReactElement {
-  return <Screen title="Orders">{null}</Screen>;
+  const { user } = useSession();
+  if (user) {
+    return (
+      <Screen title="Orders" scroll={false}>
+        <OrderHistory />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Orders">
+      <OrdersOnTheirWay />
+      <EmptyState
+        icon={ReceiptText}
+        title="Sign in to keep your orders"
+        message="An account keeps every bill and lets you reorder in a tap. As a guest, you see an order here while it is on its way."
+        action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
+      />
+    </Screen>
+  );
 }

@@ -1,4 +1,4 @@
-import type { PaymentMethod, PortionName } from '@chicken-mutton/core';
+import type { Order, PaymentMethod, PortionName } from '@chicken-mutton/core';
 
 export const PORTION_LABELS: Record<PortionName, string> = { half: 'Half', full: 'Full' };
 
@@ -9,3 +9,26 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   wallet: 'Wallet',
   cod: 'Cash on delivery',
 };
+
+/** "UPI · Refunded" */
+export function paymentLine({ paymentMethod, paymentStatus, refundedAt }: Order): string {
+  const state = {
+    pending: 'Not paid yet',
+    paid: 'Paid',
+    failed: 'Not charged',
+    refunded: refundedAt ? 'Refunded' : 'Refund on its way',
+    cod_due: 'Pay at the door',
+    cod_collected: 'Paid',
+  }[paymentStatus];
+  return `${PAYMENT_METHOD_LABELS[paymentMethod]} · ${state}`;
+}
+
+/** "Butter Chicken (Half)" */
+export function portionOfDish({ name, portion }: { name: string; portion: PortionName }): string {
+  return `${name} (${PORTION_LABELS[portion]})`;
+}
+
+/** "2 × Butter Chicken (Half), 1 × Mutton Nihari (Full)" */
+export function linesInBrief({ lines }: Order): string {
+  return lines.map((line) => `${line.qty}\u00a0×\u00a0${portionOfDish(line)}`).join(', ');
+}
