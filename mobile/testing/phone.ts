@@ -21,6 +21,8 @@ class Phone {
   position: Fix | undefined;
   notificationsAllowed = true;
   notifications: { title?: string; body?: string; data?: object }[] = [];
+  /** The response of the notification whose tap starts the app. */
+  launchingNotification: object | null = null;
   openedUrls: string[] = [];
   appState: 'active' | 'background' = 'active';
 

@@ -1,10 +1,48 @@
-import { hasEnded, STATUS_LABELS } from '@chicken-mutton/core';
-import { router } from 'expo-router';
+import { formatRupees, hasEnded, type Order } from '@chicken-mutton/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { classes } from '@/components/ui/classes';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useServerNow } from '@/lib/api/clock';
 import { useUnsettledOrders } from '@/lib/orders/hooks';
+import { formatClock } from '@/lib/time';
+import { openTracking } from '@/lib/tracking/open';
+import { arrivalOf, awaitsPayment, storyOf } from '@/lib/tracking/story';
+import { iconFor } from './status-icons';
+
+function nextFor(order: Order, now: number): string {
+  if (awaitsPayment(order)) return `${formatRupees(order.totalPaise)} to pay`;
+  const arrival = arrivalOf(order, now);
+  return arrival ? `Arriving ${formatClock(arrival.at)}` : 'Sent to the kitchen';
+}
+
+function OrderCard({ order }: { order: Order }): ReactElement {
+  const { title } = storyOf(order);
+  const next = nextFor(order, useServerNow(5_000));
+  return (
+    <Tappable
+      aria-label={`Track order ${order.number}: ${title}. ${next}`}
+      onPress={() => openTracking(order.id)}
+      className="flex-row items-center gap-3 rounded-card bg-ink p-3"
+    >
+      <View className="h-11 w-11 items-center justify-center rounded-control bg-brand">
+        <Icon icon={iconFor(order)} size={22} color="white" />
+      </View>
+      <View className="flex-1">
+        <Text variant="strong" color="white">
+          {title}
+        </Text>
+        <Text variant="label" weight="medium" color="mist">
+          {`${next} · #${order.number}`}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} color="white" />
+    </Tappable>
+  );
+}
 
 /** A card for each order that is on its way or awaits payment. Takes no room when there is none. */
 export function OrdersOnTheirWay({ className }: { className?: string }): ReactElement | null {
@@ -12,12 +50,8 @@ export function OrdersOnTheirWay({ className }: { className?: string }): ReactEl
   if (orders.length === 0) return null;
   return (
     <View className={classes('gap-2', className)}>
-      {orders.map(({ id, number, status }) => (
-        <Button
-          key={id}
-          label={`Order #${number}: ${STATUS_LABELS[status]}`}
-          onPress={() => router.push({ pathname: '/track', params: { id } })}
-        />
+      {orders.map((order) => (
+        <OrderCard key={order.id} order={order} />
       ))}
     </View>
   );

@@ -1,10 +1,91 @@
+import { hasEnded, type Order } from '@chicken-mutton/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonCards } from '@/components/ui/Skeleton';
+import { refusalOf } from '@/lib/api/errors';
+import { useConfig } from '@/lib/config';
+import { resetTo } from '@/lib/navigation';
+import { isSettled } from '@/lib/orders/cache';
+import { useOrder } from '@/lib/orders/hooks';
+import { formatDayAndClock } from '@/lib/time';
+import { awaitsPayment } from '@/lib/tracking/story';
+import { useOrderToken } from '@/store/guest-orders';
+import { useSession } from '@/store/session';
+import { DemoCrewButton } from './DemoCrewButton';
+import { OrderTracker } from './OrderTracker';
 
-export function TrackingScreen(): ReactElement {
+const openHelp = (): void => router.push('/help');
+
+function TrackingLost(): ReactElement {
+  const signedIn = useSession().status === 'signed-in';
+  const { phone, email } = useConfig().data?.support ?? {};
+  const contacts = [phone, email].filter(Boolean).join(' or ');
   return (
-    <Screen title="Track" back>
-      {null}
+    <EmptyState
+      icon={MapPinOff}
+      tone="warning"
+      title="We cannot track this order here"
+      message={
+        `${signedIn ? 'It is not one of this account’s orders. ' : 'If you ordered with an account, sign in. '}` +
+        'A guest’s order can be followed only on the device that placed it, and reinstalling the app or clearing its data loses it. ' +
+        `The order itself goes ahead. For news of it, contact support${contacts && ` on ${contacts}`}.`
+      }
+      action={{ label: 'Get help', icon: LifeBuoy, onPress: openHelp }}
+    />
+  );
+}
+
+function useFooter(order: Order): ReactElement | undefined {
+  const isDemo = useConfig().data?.mode === 'demo';
+  if (hasEnded(order.status)) return <Button label="Back to the menu" onPress={() => resetTo('/home')} />;
+  return isDemo && !awaitsPayment(order) ? <DemoCrewButton orderId={order.id} /> : undefined;
+}
+
+function OrderScreen({ order }: { order: Order }): ReactElement {
+  return (
+    <Screen
+      title={`Order #${order.number}`}
+      subtitle={formatDayAndClock(order.createdAt)}
+      back
+      wide
+      scroll={false}
+      actions={<IconButton icon={LifeBuoy} label="Help" variant="white" onPress={openHelp} />}
+      banner={!isSettled(order) && <ConnectionBanner message="This is the last we heard of your order." />}
+      footer={useFooter(order)}
+    >
+      <OrderTracker order={order} />
+    </Screen>
+  );
+}
+
+/** Shows what is in the cache; `CustomerLiveSync` keeps that current. */
+export function TrackingScreen(): ReactElement {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const token = useOrderToken(id);
+  const { data: order, error, refetch, isFetching } = useOrder(id);
+  const lost = !id || token === null || refusalOf(error, 'not_found') || refusalOf(error, 'invalid_input');
+
+  if (order && !lost) return <OrderScreen key={order.id} order={order} />;
+  return (
+    <Screen title="Your order" back>
+      {lost ? (
+        <TrackingLost />
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} retrying={isFetching} />
+      ) : (
+        <>
+          <Skeleton className="h-40" />
+          <SkeletonCards label="Loading your order" count={2} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { moveTo, type Order, type OrderPage, type StatusChange } from '@chicken-mutton/core';
 import { api } from '@/lib/api/client';
-import { refusalOf } from '@/lib/api/errors';
+import { DeviceProblem, refusalOf } from '@/lib/api/errors';
 import { orderToken } from '@/store/guest-orders';
 import { accountToken, useAccount } from '@/store/session';
 
@@ -24,8 +24,12 @@ async function acceptingRepeat(request: Promise<Order>, isOurWork: (order: Order
   }
 }
 
-export function fetchOrder(orderId: string): Promise<Order> {
-  return api.get<Order>(pathOf(orderId), { token: orderToken(orderId) });
+export async function fetchOrder(orderId: string): Promise<Order> {
+  const token = orderToken(orderId);
+  const order = await api.get<Order>(pathOf(orderId), { token });
+  // A guest's reply that arrives after the device was wiped must not put their address back on it.
+  if (orderToken(orderId) !== token) throw new DeviceProblem('This order is no longer on this device.');
+  return order;
 }
 
 export function fetchOrderPage(cursor?: string): Promise<OrderPage> {

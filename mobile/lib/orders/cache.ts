@@ -1,4 +1,4 @@
-import type { Order, OrderPage } from '@chicken-mutton/core';
+import { hasEnded, type Order, type OrderPage } from '@chicken-mutton/core';
 import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '@/lib/query-client';
 import { newerOrder } from './merge';
@@ -16,12 +16,27 @@ export function knownOrder(orderId: string): Order | undefined {
   return queryClient.getQueryData<Order>(orderKey(orderId));
 }
 
+export function knownOrders(): Order[] {
+  return queryClient.getQueriesData<Order>({ queryKey: ORDER_KEY }).flatMap(([, order]) => order ?? []);
+}
+
+/** The order's row in the account's history. */
+export function listedOrder(orderId: string): Order | undefined {
+  const history = queryClient.getQueryData<History>(ORDER_HISTORY_KEY);
+  return history?.pages.flatMap((page) => page.orders).find(({ id }) => id === orderId);
+}
+
+/** Nothing more will happen to it: it has ended, and any refund has gone through. */
+export function isSettled({ status, paymentStatus, refundedAt }: Order): boolean {
+  return hasEnded(status) && (paymentStatus !== 'refunded' || refundedAt !== null);
+}
+
 function updateHistory(order: Order): void {
   const history = queryClient.getQueryData<History>(ORDER_HISTORY_KEY);
   if (!history || order.userId === null) return;
-  const listed = history.pages.flatMap((page) => page.orders).find(({ id }) => id === order.id);
+  const listed = listedOrder(order.id);
   if (!listed) return void queryClient.invalidateQueries({ queryKey: ORDER_HISTORY_KEY });
-  if (listed.version >= order.version) return;
+  if (listed.version > order.version) return;
   const pages = history.pages.map((page) => ({
     ...page,
     orders: page.orders.map((other) => (other === listed ? order : other)),
@@ -31,9 +46,33 @@ function updateHistory(order: Order): void {
 
 /** Puts a customer's order in the cache, unless a newer copy is there, and gives the copy that stands. */
 export function rememberOrder(incoming: Order): Order {
-  const known = knownOrder(incoming.id);
-  const order = newerOrder(known, incoming);
+  const order = newerOrder(knownOrder(incoming.id), incoming);
   queryClient.setQueryData(orderKey(order.id), order);
-  if (order.version !== known?.version) updateHistory(order);
+  updateHistory(order);
   return order;
+}
+
+/** Applies a socket event to an order that is in the cache. */
+export function amendOrder(orderId: string, amend: (order: Order) => Order): void {
+  const known = knownOrder(orderId);
+  if (!known) return;
+  const order = amend(known);
+  if (order.version > known.version) rememberOrder(order);
+  else if (order !== known) queryClient.setQueryData(orderKey(orderId), order);
+}
+
+/** Reconciles a row of the history with the cache. This is how an order from another device comes to be followed. */
+export function noteListedOrder(listed: Order): Order {
+  const known = knownOrder(listed.id);
+  const order = newerOrder(known, listed);
+  if (known || !isSettled(order)) queryClient.setQueryData(orderKey(order.id), order);
+  return order;
+}
+
+export function refetchOrder(orderId: string): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: orderKey(orderId) });
+}
+
+export function dropOrder(orderId: string): void {
+  queryClient.removeQueries({ queryKey: orderKey(orderId) });
 }

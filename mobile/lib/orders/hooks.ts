@@ -1,37 +1,39 @@
-import { hasEnded, type Order } from '@chicken-mutton/core';
+import type { Order } from '@chicken-mutton/core';
 import {
-  queryOptions,
+  notifyManager,
+  replaceEqualDeep,
   useInfiniteQuery,
-  useQueries,
   useQuery,
   type UseInfiniteQueryResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { refusalOf } from '@/lib/api/errors';
-import { useGuestOrders, useOrderToken } from '@/store/guest-orders';
+import { useEffect, useState } from 'react';
+import { queryClient } from '@/lib/query-client';
+import { useOrderToken } from '@/store/guest-orders';
 import { useSession } from '@/store/session';
 import { fetchOrder, fetchOrderPage } from './api';
-import { knownOrder, ORDER_HISTORY_KEY, orderKey } from './cache';
-import { newerOrder } from './merge';
+import {
+  isSettled,
+  knownOrders,
+  listedOrder,
+  noteListedOrder,
+  ORDER_HISTORY_KEY,
+  ORDER_KEY,
+  orderKey,
+  rememberOrder,
+} from './cache';
 
 export { ORDER_HISTORY_KEY, orderKey, rememberOrder } from './cache';
 
-/** Nothing more will happen to it: it has ended, and any refund has gone through. */
-export function isSettled({ status, paymentStatus, refundedAt }: Order): boolean {
-  return hasEnded(status) && (paymentStatus !== 'refunded' || refundedAt !== null);
-}
-
-const orUpdated = (fetched: Order): Order => newerOrder(knownOrder(fetched.id), fetched);
-
-function orderQuery(orderId: string): UseQueryOptions<Order, Error, Order, ReturnType<typeof orderKey>> {
-  return queryOptions({ queryKey: orderKey(orderId), queryFn: () => fetchOrder(orderId).then(orUpdated) });
-}
-
 /** One order, kept on the device. It stays idle when this device holds no token that could open it. */
-export function useOrder(orderId: string): UseQueryResult<Order> {
+export function useOrder(orderId: string, { enabled = true }: { enabled?: boolean } = {}): UseQueryResult<Order> {
   const token = useOrderToken(orderId);
-  return useQuery({ ...orderQuery(orderId), enabled: orderId !== '' && token !== null });
+  return useQuery({
+    queryKey: orderKey(orderId),
+    queryFn: () => fetchOrder(orderId).then(rememberOrder),
+    initialData: () => listedOrder(orderId),
+    enabled: enabled && orderId !== '' && token !== null,
+  });
 }
 
 /** The account's orders, newest first, as one list that grows with `fetchNextPage`. Idle for guests. */
@@ -41,7 +43,7 @@ export function useOrderHistory(): UseInfiniteQueryResult<Order[]> {
     queryKey: ORDER_HISTORY_KEY,
     queryFn: async ({ pageParam }) => {
       const page = await fetchOrderPage(pageParam ?? undefined);
-      return { ...page, orders: page.orders.map(orUpdated) };
+      return { ...page, orders: page.orders.map(noteListedOrder) };
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
@@ -51,20 +53,20 @@ export function useOrderHistory(): UseInfiniteQueryResult<Order[]> {
   });
 }
 
-/** The orders on this device that can still change, the guest's and the account's, newest first. */
+function unsettledOrders(): Order[] {
+  return knownOrders()
+    .filter((order) => !isSettled(order))
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+/** The cached orders that can still change, newest first. `CustomerLiveSync` finds them and keeps them current. */
 export function useUnsettledOrders(): Order[] {
-  const guestIds = Object.keys(useGuestOrders((state) => state.tokens));
-  const listed = useOrderHistory().data?.filter((order) => !isSettled(order)) ?? [];
-  const results = useQueries({
-    queries: [
-      ...guestIds.map(orderQuery),
-      ...listed.map((order) => ({ ...orderQuery(order.id), initialData: order })),
-    ].map((query) => {
-      const known = knownOrder(query.queryKey[1]);
-      return { ...query, enabled: !known || !isSettled(known) };
-    }),
-  });
-  return results
-    .flatMap(({ data, error }) => (data && !isSettled(data) && !refusalOf(error, 'not_found') ? [data] : []))
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const [orders, setOrders] = useState(unsettledOrders);
+  useEffect(() => {
+    // Put off, because a query can be created while another component is rendering.
+    const update = notifyManager.batchCalls(() => setOrders((old) => replaceEqualDeep(old, unsettledOrders())));
+    update();
+    return queryClient.getQueryCache().subscribe(({ query }) => query.queryKey[0] === ORDER_KEY[0] && update());
+  }, []);
+  return orders;
 }

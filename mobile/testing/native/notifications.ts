@@ -22,3 +22,10 @@ export async function scheduleNotificationAsync({ content }: { content: object }
 export function addNotificationResponseReceivedListener(listener: () => void) {
   return phone.listen('notificationTap', listener);
 }
+
+export function getLastNotificationResponse() {
+  return phone.launchingNotification;
+}
+export function clearLastNotificationResponse() {
+  phone.launchingNotification = null;
+}

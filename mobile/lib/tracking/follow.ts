@@ -1,0 +1,65 @@
+import { GUEST_DATA_LIFETIME_MS, LIVE_REFETCH_MS } from '@chicken-mutton/core';
+import { useEffect } from 'react';
+import { serverNow } from '@/lib/api/clock';
+import { refusalOf } from '@/lib/api/errors';
+import { useLive } from '@/lib/live/hooks';
+import { amendOrder, dropOrder, knownOrder, refetchOrder } from '@/lib/orders/cache';
+import { useOrder } from '@/lib/orders/hooks';
+import { withRiderFix, withStatus } from '@/lib/orders/merge';
+import { forgetGuestOrder, useOrderToken } from '@/store/guest-orders';
+
+/** Keeps one cached order current: from its events at once, and by fetching, since events can be lost. */
+export function useFollowOrder(orderId: string): void {
+  const token = useOrderToken(orderId);
+  const { error, refetch } = useOrder(orderId);
+  const refresh = (): void => void refetchOrder(orderId);
+
+  const state = useLive({
+    token,
+    enabled: token !== null,
+    topic: orderId,
+    // Fetching after the acknowledgement leaves no gap for a change to fall into.
+    onConnect: (send) => send('subscribe', { orderId }, refresh),
+    on: {
+      status(message) {
+        if (message.orderId !== orderId) return;
+        amendOrder(orderId, (order) => withStatus(order, message));
+        refresh();
+      },
+      rider: (fix) => fix.orderId === orderId && amendOrder(orderId, (order) => withRiderFix(order, fix)),
+    },
+  });
+
+  // Not `refetchInterval`, which every rider event would restart. It runs in the background too, for notifications.
+  useEffect(() => {
+    const timer = setInterval(() => void refetch(), LIVE_REFETCH_MS);
+    return () => clearInterval(timer);
+  }, [refetch]);
+
+  useEffect(() => {
+    if (state === 'refused') void refetch();
+  }, [state, refetch]);
+
+  const gone = token === null || refusalOf(error, 'not_found') !== undefined;
+  useEffect(() => {
+    if (gone) dropOrder(orderId);
+  }, [gone, orderId]);
+}
+
+/**
+ * Fetches a guest's order if the cache lacks it. The token outlives the delivery, because deleting the guest's data
+ * needs it, and goes only when the server has blanked the order.
+ */
+export function useKeepGuestOrder(orderId: string): void {
+  const known = knownOrder(orderId);
+  const dueForBlanking = known && serverNow() - Date.parse(known.createdAt) > GUEST_DATA_LIFETIME_MS;
+  const { error } = useOrder(orderId, { enabled: !known || dueForBlanking });
+
+  const gone = refusalOf(error, 'not_found') !== undefined;
+  useEffect(() => {
+    if (!gone) return;
+    dropOrder(orderId);
+    // The store itself reports a failed write.
+    forgetGuestOrder(orderId).catch(() => undefined);
+  }, [gone, orderId]);
+}
