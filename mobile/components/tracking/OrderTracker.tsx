@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { OrderBill } from '@/components/orders/OrderBill';
+import { UnpaidOrderPanel } from '@/components/payment/UnpaidOrderPanel';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { useNotificationOffer } from '@/lib/notifications/hooks';
@@ -45,7 +46,7 @@ export function OrderTracker({ order }: { order: Order }): ReactElement {
       <Headline order={order} />
       {!sideBySide && ride}
       {wasCalledOff(order.status) && <Refund order={order} />}
-      {!unpaid && <Timeline order={order} />}
+      {unpaid ? <UnpaidOrderPanel order={order} /> : <Timeline order={order} />}
       <CancelOrder order={order} />
       {!hasEnded(order.status) && !unpaid && <NotificationOffer />}
     </>

@@ -26,9 +26,10 @@ export function listedOrder(orderId: string): Order | undefined {
   return history?.pages.flatMap((page) => page.orders).find(({ id }) => id === orderId);
 }
 
-/** Nothing more will happen to it: it has ended, and any refund has gone through. */
-export function isSettled({ status, paymentStatus, refundedAt }: Order): boolean {
-  return hasEnded(status) && (paymentStatus !== 'refunded' || refundedAt !== null);
+/** Nothing more will happen to it: it has ended, and any refund through the gateway has been confirmed. */
+export function isSettled({ status, paymentStatus, paymentMethod, refundedAt }: Order): boolean {
+  const refundAwaited = paymentStatus === 'refunded' && paymentMethod !== 'cod' && refundedAt === null;
+  return hasEnded(status) && !refundAwaited;
 }
 
 function updateHistory(order: Order): void {

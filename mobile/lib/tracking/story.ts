@@ -28,7 +28,7 @@ export function timeOf({ events }: Order, status: OrderStatus): string | undefin
 
 /** Where the order stands, in words that the screen, the card on Home and notifications share. */
 export function storyOf(order: Order): Story {
-  if (awaitsPayment(order)) return { title: 'Waiting for payment', detail: 'The kitchen gets it once it is paid.' };
+  if (awaitsPayment(order)) return { title: 'Waiting for payment', detail: 'This order is not confirmed yet.' };
   const stories: Record<OrderStatus, Story> = {
     placed: { title: 'Order placed', detail: 'Waiting for the kitchen to accept it.' },
     accepted: { title: 'Order accepted', detail: 'The kitchen will start on it shortly.' },
