@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useMenu } from '@/lib/menu/hooks';
 import { useSession } from '@/store/session';
+import { KitchenAlerts } from './KitchenAlerts';
 import { StockList } from './menu/StockList';
 
 export function KitchenMenuScreen(): ReactElement {
   const { data: menu, error, refetch } = useMenu(useSession().user?.kitchenId);
   return (
-    <Screen
-      title="Menu"
-      subtitle={menu?.kitchen.name}
-      banner={menu && <OfflineBanner message="The switches will work again when you reconnect." />}
-      scroll={false}
-    >
+    <Screen title="Menu" subtitle={menu?.kitchen.name} banner={<KitchenAlerts onMenuTab />} scroll={false}>
       {menu ? (
         <StockList menu={menu} />
       ) : error ? (

@@ -1,0 +1,45 @@
+import { STATUS_LABELS } from '@chicken-mutton/core';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import type { Lane } from '@/lib/kitchen/lanes';
+import { LaneHeading } from './LaneParts';
+import { Ticket, type OnMove } from './Ticket';
+
+// An older order that joins a lane goes to its top, and must not be scrolled out of sight.
+const STAY_AT_OFFSET = { disabled: true };
+
+/** A tablet's board: each lane scrolls by itself. */
+export function SideBySideLanes({ lanes, onMove }: { lanes: Lane[]; onMove: OnMove }): ReactElement {
+  return (
+    <View className="flex-1 flex-row gap-2 px-gutter pb-2">
+      {lanes.map((lane) => (
+        <View
+          key={lane.name}
+          role="region"
+          aria-label={STATUS_LABELS[lane.name]}
+          className="flex-1 rounded-card bg-fill px-1.5"
+        >
+          <LaneHeading lane={lane} />
+          <FlashList
+            data={lane.orders}
+            tabIndex={0}
+            keyExtractor={({ id }) => id}
+            maintainVisibleContentPosition={STAY_AT_OFFSET}
+            renderItem={({ item }) => (
+              <View className="pb-2">
+                <Ticket order={item} onMove={onMove} />
+              </View>
+            )}
+            ListEmptyComponent={
+              <Text variant="label" color="muted" className="py-8 text-center">
+                Nothing here
+              </Text>
+            }
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
