@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import pg from 'pg';
-import { type BackupEngine, BOOKKEEPING_TABLE, inUse, SIGNATURES } from './engine';
+import { type BackupEngine, BOOKKEEPING_TABLE, inUse } from './engine';
 
 /** Anyone on the machine can read a command line, so the password travels in the environment. */
 export function toolConnection(databaseUrl: string): { dbname: string; env: { PGPASSWORD?: string } } {

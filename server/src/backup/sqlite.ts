@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { copyFile, rename } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
-import { type BackupEngine, BOOKKEEPING_TABLE, inUse, SIGNATURES } from './engine';
+import { type BackupEngine, BOOKKEEPING_TABLE, inUse } from './engine';
 
 const PAGES_PER_STEP = 2_000;
 

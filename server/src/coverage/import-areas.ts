@@ -6,7 +6,7 @@ import { takeTurn } from '../db/engine';
 import { writeStoredSetting } from '../db/stored-settings';
 import { type Database, type ServiceAreaRow, type Tables, toFlag } from '../db/tables';
 import { listKitchens, noSuchKitchen } from '../menu/kitchens';
-import { field, flag, latitude, longitude, text } from '../spreadsheets/cells';
+import { asTyped, field, flag, latitude, longitude, text, wordKey } from '../spreadsheets/cells';
 import { type Change, differences, type ImportOptions, type ImportResult } from '../spreadsheets/changes';
 import { optional, readTable, required, type Table, type TableSource } from '../spreadsheets/read-table';
 import { amount } from '../spreadsheets/rupees';
@@ -14,8 +14,7 @@ import { amount } from '../spreadsheets/rupees';
 /** India has fewer than 20,000 PIN codes. */
 const MAX_PINCODES = 50_000;
 
-// A spreadsheet that takes a PIN code for a number may show it as 4,11,001 or 411001.00.
-const pincode = field((cell) => FIELDS.pincode(cell.replace(/^'|[.,]0{1,2}$|,/g, '')));
+const pincode = field((cell) => FIELDS.pincode(asTyped(cell)));
 
 const COLUMNS = {
   pincode: required(pincode, 'pin', 'postal code', 'postcode', 'zip'),
@@ -56,12 +55,25 @@ async function storedPlaces(db: Database): Promise<Map<string, Place>> {
   return new Map(places.map((place) => [place.pincode, place]));
 }
 
+/** Makes "PUNE" and "Pune" one city in the list that customers see. Mixed case wins, and then the first. */
+function oneSpelling(names: string[]): (name: string) => string {
+  const isMixed = (name: string): boolean => name !== name.toUpperCase() && name !== name.toLowerCase();
+  const best = [...new Set(names)].sort((a, b) => Number(isMixed(b)) - Number(isMixed(a)));
+  const byKey = new Map(best.toReversed().map((name) => [wordKey(name), name]));
+  const byName = new Map(best.map((name) => [name, byKey.get(wordKey(name))]));
+  return (name) => byName.get(name) ?? name;
+}
+
 async function wantedPlaces(db: Database, file: AreasFile, stored: Map<string, Place>): Promise<Map<string, Place>> {
   const kitchens = await listKitchens(db);
   const kitchenIds = new Map(kitchens.map((kitchen) => [kitchen.nameKey, kitchen.id]));
   const wanted = new Map<string, Place & { row: number }>();
+  const listed = new Set(file.rows.map(({ pincode }) => pincode));
+  const staying = [...stored.values()].filter(({ pincode }) => !listed.has(pincode));
+  const spelt = oneSpelling([...staying, ...file.rows].flatMap(({ city, state }) => [city, state]));
   for (const given of file.rows) {
-    const { row, pincode, city, state, lat, lng } = given;
+    const { row, pincode, lat, lng } = given;
+    const [city, state] = [spelt(given.city), spelt(given.state)];
     const kitchenId = kitchenIds.get(nameKey(given.kitchen));
     if (!kitchenId) {
       file.problems.add(row, 'kitchen', noSuchKitchen(given.kitchen, kitchens));

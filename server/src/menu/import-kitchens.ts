@@ -2,9 +2,8 @@ import { nameKey, withLatinDigits } from '@chicken-mutton/core';
 import { v7 as newId } from 'uuid';
 import type { Context } from '../context';
 import { takeTurn } from '../db/engine';
-import { settleStoredSetting } from '../db/stored-settings';
 import type { Database, KitchenRow } from '../db/tables';
-import { BadCell, type CellParser, latitude, longitude, quoted, text } from '../spreadsheets/cells';
+import { asTyped, BadCell, type CellParser, latitude, longitude, quoted, text } from '../spreadsheets/cells';
 import { type Change, differences, givenOr, type ImportOptions, type ImportResult } from '../spreadsheets/changes';
 import { openingHours } from '../spreadsheets/hours';
 import { optional, readTable, required, type Table, type TableSource } from '../spreadsheets/read-table';
@@ -14,7 +13,7 @@ const MAX_KITCHENS = 1_000;
 
 function code(pattern: RegExp, expected: string): CellParser<string> {
   return (cell) => {
-    const value = pattern.exec(withLatinDigits(cell.toUpperCase()).replace(/^'|[\s().-]/g, ''))?.[1];
+    const value = pattern.exec(withLatinDigits(asTyped(cell).toUpperCase()).replace(/[\s().-]/g, ''))?.[1];
     if (value) return value;
     const hint = /^[\d.,]+E\+\d+$/i.test(cell) ? ' The spreadsheet shortened it: format the column as text.' : '';
     throw new BadCell(`${quoted(cell)} is not ${expected}.${hint}`);
@@ -99,11 +98,7 @@ export async function importKitchens(
   options: ImportOptions = {},
 ): Promise<ImportResult> {
   const file = await readKitchensFile(source);
-  const { changedIds, ...result } = await context.db.transaction().execute(async (db) => {
-    // A database that starts with an owner's kitchens is theirs: the demo, which shows sign-in codes, must refuse it.
-    if (!options.dryRun) await settleStoredSetting(db, 'mode', 'live');
-    return applyKitchens(db, file, options);
-  });
+  const { changedIds, ...result } = await context.db.transaction().execute((db) => applyKitchens(db, file, options));
   for (const kitchenId of changedIds) await context.announce({ type: 'menu', message: { kitchenId } });
   return result;
 }

@@ -2,7 +2,7 @@ import { encode } from 'blurhash';
 import sharp, { type Sharp } from 'sharp';
 import { BadCell } from '../spreadsheets/cells';
 
-export const MAX_THUMBNAIL_BYTES = 25_000;
+const MAX_THUMBNAIL_BYTES = 25_000;
 const MAX_MEGAPIXELS = 120;
 const THUMBNAIL = { width: 400, height: 300 };
 const LARGE = { width: 1200, height: 1200 };

@@ -21,6 +21,11 @@ export function wordKey(text: string): string {
   return text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}/✓✔✗✘]/gu, '');
 }
 
+/** Undoes what a spreadsheet does to digits that it takes for a number: '411001, 4,11,001 and 411001.00. */
+export function asTyped(cell: string): string {
+  return cell.replace(/^'|(?<=\d{3})[.,]00?$|(?<=\d),(?=\d)/g, '');
+}
+
 export function text(maxLength: number): CellParser<string> {
   return (cell) => {
     if (cell.length > maxLength) throw new BadCell(`Keep this within ${maxLength} characters.`);

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import Papa from 'papaparse';
 
-export const MAX_FILE_MB = 10;
+const MAX_FILE_MB = 10;
 const SEPARATORS = [',', ';', '\t', '|'];
 const ZIP = Buffer.from('PK\x03\x04', 'latin1');
 const OLD_OR_LOCKED_EXCEL = Buffer.from('d0cf11e0', 'hex');

@@ -10,17 +10,13 @@ export class Problems {
 
   constructor(private readonly path: string) {}
 
-  get any(): boolean {
-    return this.found.length > 0;
-  }
-
   /** Rows count from 1, as the spreadsheet shows them. */
   add(row: number, column: string | null, message: string): void {
     this.found.push({ row, column, message });
   }
 
   throwIfAny(): void {
-    if (!this.any) return;
+    if (this.found.length === 0) return;
     // A mistake that was filled down a column is one line, however many rows have it.
     const alike = new Map<string, Problem & { rows: number[] }>();
     for (const problem of this.found.toSorted((a, b) => a.row - b.row)) {

@@ -6,6 +6,7 @@ import { withoutFormulaGuard } from './write-csv';
 
 /** How far down the headings may be, under titles and notes. */
 const HEADING_ROWS = 30;
+const MAX_CELL_LENGTH = 2_000;
 const NOTHING = /^([-–—]+|n\/a|n\.a\.|na|null)$/i;
 const FORMULA_ERROR = /^#(REF!|N\/A|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|##+)$/;
 
@@ -99,10 +100,34 @@ function findHeadings({ path, sheet }: TableSource, grids: Grid[], columns: Colu
 }
 
 function readCell(cell: string, column: Column<unknown>, grid: Grid): unknown {
+  if (cell.length > MAX_CELL_LENGTH) throw new BadCell('This is far too long.');
   if (FORMULA_ERROR.test(cell)) throw new BadCell(`The spreadsheet shows the error ${cell} here.`);
   if (cell && !NOTHING.test(cell)) return column.parse(cell, { decimalComma: grid.separator === ';' });
   if (column.required) throw new BadCell('This cannot be blank.');
   return null;
+}
+
+/** What is wrong with a row as a whole. `columns` has an entry for each heading. */
+function checkShape(
+  cells: string[],
+  columns: (Column<unknown> | undefined)[],
+  { separator }: Grid,
+): string | undefined {
+  const [only = '', another] = cells.filter((cell) => cell);
+  if (!another) return `This row holds only ${quoted(only)}. Fill it in, or delete it if it is a title or a note.`;
+
+  // An unquoted 1,200 splits in two, and would be read as 1.
+  const splitAt = cells.findIndex(
+    (cell, at) =>
+      columns[at]?.required && /^(₹|rs\.?)? ?[1-9]$/i.test(cell) && /^\d{3}([./]|$)/.test(cells[at + 1] ?? ''),
+  );
+  if (separator === ',' && splitAt >= 0) {
+    return `${cells[splitAt]},${cells[splitAt + 1]} looks like one amount that its comma split. Write it without the comma.`;
+  }
+  if (separator && cells.slice(columns.length).some((cell) => cell)) {
+    return `There are more cells than headings. Put quotes around any cell that holds "${separator}".`;
+  }
+  return undefined;
 }
 
 /** Reads a CSV file or an Excel workbook. A file that cannot be read at all throws; bad cells become `problems`. */
@@ -122,19 +147,20 @@ export async function readTable<Of extends Columns>(
   if (filled.length === 0) throw new Error(`${source.path} has headings but no rows. Nothing was changed.`);
   if (filled.length > maxRows) throw new Error(`${source.path} has more than the limit of ${maxRows} rows.`);
 
+  const layout = names.map((name) => (name ? columns[name] : undefined));
   const problems = new Problems(source.path);
   const rows = filled.flatMap(({ cells, row }) => {
-    // An unquoted "1,200" splits in two, and would otherwise be read as a price of 1.
-    if (grid.separator && cells.slice(headings.length).some((cell) => cell)) {
-      problems.add(row, null, `There are more cells than headings. Quote any cell that holds "${grid.separator}".`);
+    const misshapen = checkShape(cells, layout, grid);
+    if (misshapen) {
+      problems.add(row, null, misshapen);
       return [];
     }
     const values: Record<string, unknown> = { row };
     let isSound = true;
     for (const [at, name] of names.entries()) {
-      const column = name && columns[name];
+      const column = layout[at];
       try {
-        if (column) values[name] = readCell(cells[at] ?? '', column, grid);
+        if (name && column) values[name] = readCell(cells[at] ?? '', column, grid);
       } catch (error) {
         if (!(error instanceof BadCell)) throw error;
         problems.add(row, name ?? null, error.message);
