@@ -62,6 +62,8 @@ test('behind the proxy each caller has an allowance, which a forged header or a 
   expect(await statusesOf(4, (at) => from(`2001:db8::${at + 1}`))).toEqual([200, 200, 200, 429]);
   expect((await from('203.0.113.8')).status).toBe(200);
 
+  expect((await ask('/photos/x.webp', undefined, { 'x-forwarded-for': '203.0.113.7' })).status).toBe(404);
+
   const refused = await from('203.0.113.7');
   expect(refused.body.code).toBe('too_many_requests');
   expect(Number(refused.headers['retry-after'])).toBe(refused.body.retryAfterSeconds);

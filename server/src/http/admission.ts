@@ -12,7 +12,9 @@ interface Limit {
 }
 
 // Each is for one network address, which on a mobile network hundreds of customers may share.
-const ALL_REQUESTS: Limit = { count: 6_000, minutes: 1 };
+const API_REQUESTS: Limit = { count: 6_000, minutes: 1 };
+/** A first visit loads a hundred files and photos, which must not use up anyone's API requests. */
+const FILES: Limit = { count: 30_000, minutes: 1 };
 const HANDSHAKES: Limit = { count: 1_200, minutes: 1 };
 const COSTLY_ROUTES: Record<string, Limit> = {
   'POST /api/auth/otp/request': { count: 100, minutes: 10 },
@@ -44,7 +46,8 @@ export async function addAdmission(app: FastifyInstance, scale: number, encrypti
       if (!use.isAllowed && use.isExceeded) throw tooManyRequests('Too many requests from your network.', use.ttl);
     };
   }
-  const countRequest = counterFor(ALL_REQUESTS);
+  const countApiRequest = counterFor(API_REQUESTS);
+  const countFile = counterFor(FILES);
   const countHandshake = counterFor(HANDSHAKES);
   const routeCounters = new Map(Object.entries(COSTLY_ROUTES).map(([route, limit]) => [route, counterFor(limit)]));
 
@@ -58,7 +61,7 @@ export async function addAdmission(app: FastifyInstance, scale: number, encrypti
     // Load balancers ask for health themselves, over plain HTTP.
     if (encryption && url !== '/api/health') refuseCleartext(raw, encryption);
     const address = addressOf(raw);
-    await countRequest(address);
+    await (url?.startsWith('/api/') ? countApiRequest : countFile)(address);
     await routeCounters.get(`${method} ${url}`)?.(address);
   });
   app.addHook('onReady', async () =>

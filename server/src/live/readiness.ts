@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { type Context, openContext } from '../context';
+import { sqlitePath } from '../db/connection';
 import { refuseOtherMode } from '../db/mode';
 import { readStreets } from '../http/streets';
 import { WEB_APP_MISSING } from '../http/web-app';
 import { createLog } from '../log';
 import { currentDishes } from '../menu/dishes';
-import { toKitchen } from '../menu/kitchens';
+import { listKitchens, toKitchen } from '../menu/kitchens';
 import type { Settings } from '../settings';
 import { refuseCleartextTiles } from './edition';
 import { emailSender, trySmtpLogin } from './email-sender';
@@ -43,7 +44,7 @@ async function checkSenders(settings: Settings, { notes }: Readiness): Promise<v
 
 async function checkKitchens(context: Context, { problems, notes }: Readiness): Promise<void> {
   const { db, clock, settings } = context;
-  const kitchens = await db.selectFrom('kitchens').selectAll().orderBy('name').execute();
+  const kitchens = await listKitchens(db);
   const areas = await db.selectFrom('serviceAreas').select('kitchenId').distinct().where('active', '=', 1).execute();
   const staff = await db
     .selectFrom('users')
@@ -79,6 +80,9 @@ async function checkKitchens(context: Context, { problems, notes }: Readiness): 
 }
 
 async function checkDatabase(settings: Settings, readiness: Readiness): Promise<void> {
+  if (!settings.DATABASE_URL && !existsSync(sqlitePath(settings.DATA_DIR))) {
+    throw new Error(`There is no database in ${resolve(settings.DATA_DIR)}. Begin with "import kitchens".`);
+  }
   const context = await openContext(settings, createLog('silent')).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`The database cannot be opened: ${error.message || error.code}`);
   });

@@ -15,7 +15,9 @@ const REQUEST = '/api/auth/otp/request';
 const VERIFY = '/api/auth/otp/verify';
 const codeIn = (message: string) => /\b\d{6}\b/.exec(message)![0];
 
-async function startSmsEndpoint(answer = (response: ServerResponse, _echo: string): unknown => response.end('queued')) {
+type Answer = (response: ServerResponse, echo: string) => unknown;
+
+async function startSmsEndpoint(answer: Answer = (response) => response.end('queued')) {
   const received: { request: IncomingMessage; body: string }[] = [];
   const server = createServer(async (request, response) => {
     const body = await text(request);
