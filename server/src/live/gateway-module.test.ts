@@ -1,24 +1,33 @@
 import { createHmac } from 'node:crypto';
+import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { json } from 'node:stream/consumers';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { loadSampleData } from '../demo/sample-data';
+import { packageRoot } from '../package-root';
 import { scratchFolder, startLiveServer } from '../testing/live-server';
 import { loadGateway } from './gateway-module';
 
-const SIGNED_GATEWAY = `
-import { createHmac } from 'node:crypto';
-import { appendFileSync } from 'node:fs';
+const DOCUMENTED_GATEWAY = /```js\n([^]*?)\n```/.exec(readFileSync(join(packageRoot, 'docs/payments.md'), 'utf8'))![1];
 
-export default async () => ({
-  createPayment: async (orderId, paise) => ({ providerOrderId: 'p_' + orderId, checkoutUrl: 'https://pay.example/' + paise }),
-  confirm: async () => ({ status: 'pending' }),
-  refund: async (refund) => appendFileSync(new URL('refunds.txt', import.meta.url), JSON.stringify(refund)),
-  async readCallback(body, headers) {
-    if (headers['x-signature'] !== createHmac('sha256', 'shared').update(body).digest('hex')) return null;
-    return { status: 'captured', providerOrderId: JSON.parse(body).order, providerPaymentId: 'pay_1' };
-  },
-});`;
+/** The made-up provider of the documented example. It never reports an order as paid when asked. */
+async function startProvider() {
+  const refunds: object[] = [];
+  const server = createServer(async (request, response) => {
+    const sent = request.method === 'POST' ? await json(request) : {};
+    if (request.url === '/refunds') refunds.push(sent);
+    response.end(JSON.stringify({ id: 'p_1', state: 'open', pageUrl: `https://pay.example/${sent.amount}` }));
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  vi.stubEnv('PAY_URL', `http://127.0.0.1:${server.address().port}`).stubEnv('PAY_WEBHOOK_SECRET', 'shared');
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+    server.close().closeAllConnections();
+  });
+  return { refunds };
+}
 
 function moduleOf(source: string) {
   const path = join(scratchFolder(), 'gateway.mjs');
@@ -27,8 +36,8 @@ function moduleOf(source: string) {
 }
 
 test("an owner's module takes a payment through its signed callback, and refunds it", async () => {
-  const PAYMENT_GATEWAY = moduleOf(SIGNED_GATEWAY);
-  const { ask, running } = await startLiveServer({ PAYMENT_GATEWAY });
+  const provider = await startProvider();
+  const { ask, running } = await startLiveServer({ PAYMENT_GATEWAY: moduleOf(DOCUMENTED_GATEWAY) });
   await loadSampleData(running.context, { photos: false });
   expect((await ask('/api/config')).body.paymentMethods).toContain('upi');
 
@@ -46,7 +55,7 @@ test("an owner's module takes a payment through its signed callback, and refunds
   expect(checkoutUrl).toBe(`https://pay.example/${order.totalPaise}`);
 
   // The odd spacing would not survive parsing, so the module must be given the exact bytes.
-  const notice = `{ "order" :  "${providerOrderId}" }`;
+  const notice = `{ "id" :  "${providerOrderId}", "state": "paid", "paymentId": "pay_1" }`;
   const callBack = (key: string) =>
     ask('/api/payments/callback', notice, {
       'content-type': 'application/json',
@@ -63,12 +72,11 @@ test("an owner's module takes a payment through its signed callback, and refunds
 
   await asGuest('/status', { status: 'cancelled' });
   await running.runDueWork();
-  const refund = JSON.parse(readFileSync(join(PAYMENT_GATEWAY, '../refunds.txt'), 'utf8'));
-  expect(refund).toMatchObject({ providerOrderId, providerPaymentId: 'pay_1', amountPaise: order.totalPaise });
+  expect(provider.refunds).toEqual([{ paymentId: 'pay_1', amount: order.totalPaise }]);
 });
 
 test.each([
-  ['export default { createPayment() {}, confirm() {} };', 'has no function refund'],
+  ['export default async () => ({ createPayment() {}, confirm() {} });', 'has no function refund'],
   ['export const gateway = {};', 'has no function createPayment, confirm, refund'],
   ['export default () => { throw new Error("Set MY_KEY."); };', 'Set MY_KEY.'],
 ])('the server does not start on: %s', async (source, cause) => {

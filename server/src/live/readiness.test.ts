@@ -61,7 +61,7 @@ test('a complete install is ready, and each kitchen that cannot deliver is named
   await db.updateTable('users').set({ deletionRequestedAt: 1 }).where('phone', '=', '9000000012').execute();
 
   expect((await check()).problems).toEqual(
-    naming('Hyderabad has nobody with the role "rider"', 'Lucknow is switched to closed', 'Pune is sold out'),
+    naming('Pune is sold out', 'Hyderabad has nobody with the role "rider"', 'Lucknow is switched to closed'),
   );
 });
 
