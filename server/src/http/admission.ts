@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import proxyAddr from 'proxy-addr';
-import { tooManyRequests } from '../api-error';
+import { invalidInput, tooManyRequests } from '../api-error';
 import { toApiError, writeError } from './errors';
 import { type Encryption, refuseCleartext } from './transport';
 
@@ -68,6 +68,8 @@ export async function addAdmission(app: FastifyInstance, scale: number, encrypti
     guardUpgrades(app, async (request) => {
       if (encryption) refuseCleartext(request, encryption);
       await countHandshake(addressOf(request));
+      // Socket.IO would hang up on these without a word.
+      if (!request.url?.startsWith('/socket.io/')) throw invalidInput('upgrade', 'Send no Upgrade header here.');
     }),
   );
 }

@@ -31,6 +31,15 @@ test.each([
   expect(reply.body).toEqual({ code: expect.stringMatching(code), message: expect.any(String) });
 });
 
+test('a client that offers another protocol is told why it is refused', async () => {
+  const reply = await rawRequest(server.url, {
+    path: '/api/config',
+    headers: { connection: 'upgrade', upgrade: 'h2c' },
+  });
+
+  expect(reply).toMatchObject({ status: 400, body: { field: 'upgrade' } });
+});
+
 test.each(['application/json', 'application/x-www-form-urlencoded'])('an empty %s body is none', async (type) => {
   const phone = '9000000001';
   const code = (await server.as().post('/auth/otp/request', { phone })).body.demoCode;

@@ -42,8 +42,12 @@ function closeOnceQuiet(app: FastifyInstance): void {
 
 /** A server with no routes yet: its limits, its log, and one shape for every error. */
 export function createShell(log: Logger, certificate: CertificateFiles | undefined): FastifyInstance {
+  const timeouts = { headersTimeout: RECEIVE_TIMEOUT_MS, connectionsCheckingInterval: 2_000 };
   const app = Fastify({
-    ...(certificate && { https: { ...readCertificate(certificate), handshakeTimeout: RECEIVE_TIMEOUT_MS } }),
+    http: timeouts,
+    ...(certificate && {
+      https: { ...timeouts, ...readCertificate(certificate), handshakeTimeout: RECEIVE_TIMEOUT_MS },
+    }),
     loggerInstance: log as FastifyBaseLogger,
     // Fastify's own request lines hold the URL and the caller's address.
     logController: new LogController({ disableRequestLogging: true }),
@@ -54,7 +58,6 @@ export function createShell(log: Logger, certificate: CertificateFiles | undefin
     frameworkErrors: sendError,
     clientErrorHandler: (error, socket) => writeError(socket, unreadable(error)),
   });
-  app.server.headersTimeout = RECEIVE_TIMEOUT_MS;
   if (certificate) followRenewals(app, certificate);
   readJsonBodies(app);
   closeOnceQuiet(app);

@@ -7,7 +7,7 @@ import { packageRoot } from '../package-root';
 import { pagePolicy } from './security-headers';
 
 export const WEB_ROOT = join(packageRoot, 'dist/web');
-export const WEB_APP_MISSING = 'The web app is not built. In a checkout, run "npm run build".';
+export const WEB_APP_MISSING = 'The web app is not built. In a checkout, "npm start" builds it.';
 
 const NOT_FOUND_PAGE = '+not-found.html';
 /** Expo names a bundle or asset after the MD5 of its content. */
