@@ -30,7 +30,10 @@ test('tracking carries on across a server restart', async ({ page, server }) => 
   await expect(page.getByRole('img', { name: 'Rider' })).toBeVisible();
 });
 
-test('scenario 11: a silent line shows "Reconnecting…" within 15 s, then holds one subscription', async ({ page, server }) => {
+test('scenario 11: a silent line shows "Reconnecting…" within 15 s, then holds one subscription', async ({
+  page,
+  server,
+}) => {
   await page.clock.install();
   const { takeTo } = await puneCrew(server);
   const line = await tapSocket(page);
@@ -57,7 +60,11 @@ test('scenario 11: a silent line shows "Reconnecting…" within 15 s, then holds
 test.describe('with the app kept for offline use', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a minute offline keeps the last state, also over a reload, and then catches up', async ({ page, context, server }) => {
+  test('a minute offline keeps the last state, also over a reload, and then catches up', async ({
+    page,
+    context,
+    server,
+  }) => {
     await page.clock.install({ time: Date.now() + 10 * MINUTE });
     const { takeTo } = await puneCrew(server);
     const { order } = await openTracking(page, server);
@@ -89,7 +96,10 @@ for (const [wrong, offset] of [
   ['fast', 10 * MINUTE],
   ['slow', -10 * MINUTE],
 ] as const) {
-  test(`a device clock that is 10 minutes ${wrong} changes neither the arrival nor a fix's age`, async ({ page, server }) => {
+  test(`a device clock that is 10 minutes ${wrong} changes neither the arrival nor a fix's age`, async ({
+    page,
+    server,
+  }) => {
     await page.clock.install({ time: Date.now() + offset });
     const { rider, takeTo } = await puneCrew(server);
     const { order, customer } = await openTracking(page, server);

@@ -8,7 +8,10 @@ import { expectReached, openTracking, shareFix, step, tapSocket } from './suppor
 const riderPin = (page: Page) => page.getByRole('img', { name: 'Rider' });
 const metresEast = ({ lat, lng }: Point, metres: number) => ({ lat, lng: lng + metres / METRES_PER_DEGREE });
 
-test('acceptance check 7: the timeline follows each step of a cash order without a refresh', async ({ page, server }) => {
+test('acceptance check 7: the timeline follows each step of a cash order without a refresh', async ({
+  page,
+  server,
+}) => {
   const { kitchen, rider, takeTo } = await puneCrew(server);
   const line = await tapSocket(page);
   const { order } = await openTracking(page, server);
@@ -35,7 +38,10 @@ test('acceptance check 7: the timeline follows each step of a cash order without
   await expect(page.getByRole('application')).toBeHidden();
 });
 
-test('acceptance check 8, scenario 7: the marker moves, goes stale after 60 s of silence, and recovers', async ({ page, server }) => {
+test('acceptance check 8, scenario 7: the marker moves, goes stale after 60 s of silence, and recovers', async ({
+  page,
+  server,
+}) => {
   await page.clock.install();
   const { rider, takeTo } = await puneCrew(server);
   const { order } = await openTracking(page, server);

@@ -21,6 +21,8 @@ export interface TripMapProps {
   door: Point;
   /** The latest fix, or null before the first. */
   rider: RiderFix | null;
+  /** Fixes from before the map was opened. */
+  earlier?: RiderFix[];
   /** Greys the rider, and says that the position is out of date. */
   stale?: boolean;
   doorLabel?: string;
@@ -36,11 +38,12 @@ function RideOnMap({
   kitchen,
   door,
   rider,
+  earlier,
   stale = false,
   doorLabel = 'You',
   coveredBottom,
 }: TripMapProps): ReactElement {
-  const [ride, setRide] = useState(() => newRide(kitchen, door));
+  const [ride, setRide] = useState(() => newRide(kitchen, door, earlier));
   const extended = rider ? extendRide(ride, rider, door) : ride;
   if (extended !== ride) setRide(extended);
   // Once the user has moved the map, it stays where they put it.

@@ -5,7 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { callPhone } from '@/lib/device/call';
+import { callNumber } from '@/lib/device/links';
 
 /** Where the order goes and to whom. Whatever has been blanked is left out. */
 export function DeliveryDetails({ order }: { order: Order }): ReactElement | null {
@@ -19,7 +19,7 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement | nul
       {customerName && <Row icon={User} title={customerName} detail={contactPhone ?? undefined} />}
       {note && <Row icon={MessageSquareText} title="Your note" detail={note} />}
       {kitchenPhone && (
-        <Row icon={Phone} title="Call the kitchen" detail={kitchenPhone} onPress={() => callPhone(kitchenPhone)} />
+        <Row icon={Phone} title="Call the kitchen" detail={kitchenPhone} onPress={() => callNumber(kitchenPhone)} />
       )}
     </RowGroup>
   );

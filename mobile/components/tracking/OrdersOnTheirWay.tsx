@@ -2,7 +2,6 @@ import { formatRupees, hasEnded, type Order } from '@chicken-mutton/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -45,11 +44,11 @@ function OrderCard({ order }: { order: Order }): ReactElement {
 }
 
 /** A card for each order that is on its way or awaits payment. Takes no room when there is none. */
-export function OrdersOnTheirWay({ className }: { className?: string }): ReactElement | null {
+export function OrdersOnTheirWay(): ReactElement | null {
   const orders = useUnsettledOrders().filter(({ status }) => !hasEnded(status));
   if (orders.length === 0) return null;
   return (
-    <View className={classes('gap-2', className)}>
+    <View className="gap-2 pt-3">
       {orders.map((order) => (
         <OrderCard key={order.id} order={order} />
       ))}

@@ -9,8 +9,9 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useServerNow } from '@/lib/api/clock';
-import { callPhone } from '@/lib/device/call';
+import { callNumber } from '@/lib/device/links';
 import { isFixStale } from '@/lib/tracking/story';
+import { trailOf } from '@/lib/tracking/trail';
 
 function RiderRow({ order }: { order: Order }): ReactElement {
   const { name = 'Your rider', phone } = order.rider ?? {};
@@ -32,7 +33,7 @@ function RiderRow({ order }: { order: Order }): ReactElement {
           icon={Phone}
           label="Call"
           aria-label={`Call ${name}`}
-          onPress={() => callPhone(phone)}
+          onPress={() => callNumber(phone)}
         />
       ) : null}
     </View>
@@ -49,6 +50,7 @@ export function RideCard({ order, door, fill }: { order: Order; door: Point; fil
         kitchen={order.kitchen}
         door={door}
         rider={order.riderLocation}
+        earlier={trailOf(order.id)}
         stale={stale}
         className={fill ? 'flex-1' : 'h-[340px]'}
       />

@@ -1,8 +1,9 @@
 import { hasEnded, type Order } from '@chicken-mutton/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -34,22 +35,22 @@ function TrackingLost(): ReactElement {
       tone="warning"
       title="We cannot track this order here"
       message={
-        `${signedIn ? 'It is not one of this account’s orders. ' : 'If you ordered with an account, sign in. '}` +
-        'A guest’s order can be followed only on the device that placed it, and reinstalling the app or clearing its data loses it. ' +
-        `The order itself goes ahead. For news of it, contact support${contacts && ` on ${contacts}`}.`
+        'Guest tracking stays on the device that ordered, and is lost if the app is reinstalled. ' +
+        `The order itself is not affected: ask support about it${contacts && ` on ${contacts}`}.` +
+        (signedIn ? '' : ' If you ordered with an account, sign in.')
       }
-      action={{ label: 'Get help', icon: LifeBuoy, onPress: openHelp }}
+      action={{ label: 'Get help', icon: CircleQuestionMark, onPress: openHelp }}
     />
   );
 }
 
-function useFooter(order: Order): ReactElement | undefined {
-  const isDemo = useConfig().data?.mode === 'demo';
-  if (hasEnded(order.status)) return <Button label="Back to the menu" onPress={() => resetTo('/home')} />;
-  return isDemo && !awaitsPayment(order) ? <DemoCrewButton orderId={order.id} /> : undefined;
-}
-
 function OrderScreen({ order }: { order: Order }): ReactElement {
+  const playable = useConfig().data?.mode === 'demo' && !awaitsPayment(order);
+  const action = hasEnded(order.status) ? (
+    <Button label="Back to the menu" onPress={() => resetTo('/home')} />
+  ) : (
+    playable && <DemoCrewButton orderId={order.id} />
+  );
   return (
     <Screen
       title={`Order #${order.number}`}
@@ -57,9 +58,9 @@ function OrderScreen({ order }: { order: Order }): ReactElement {
       back
       wide
       scroll={false}
-      actions={<IconButton icon={LifeBuoy} label="Help" variant="white" onPress={openHelp} />}
+      actions={<IconButton icon={CircleQuestionMark} label="Help" variant="white" onPress={openHelp} />}
       banner={!isSettled(order) && <ConnectionBanner message="This is the last we heard of your order." />}
-      footer={useFooter(order)}
+      footer={action && <View className="w-full max-w-dialog gap-2 self-center">{action}</View>}
     >
       <OrderTracker order={order} />
     </Screen>

@@ -7,11 +7,13 @@ import { amendOrder, dropOrder, knownOrder, refetchOrder } from '@/lib/orders/ca
 import { useOrder } from '@/lib/orders/hooks';
 import { withRiderFix, withStatus } from '@/lib/orders/merge';
 import { forgetGuestOrder, useOrderToken } from '@/store/guest-orders';
+import { useCollectTrail } from './trail';
 
 /** Keeps one cached order current: from its events at once, and by fetching, since events can be lost. */
 export function useFollowOrder(orderId: string): void {
   const token = useOrderToken(orderId);
-  const { error, refetch } = useOrder(orderId);
+  const { data: cached, error, refetch } = useOrder(orderId);
+  useCollectTrail(orderId, cached?.riderLocation);
   const refresh = (): void => void refetchOrder(orderId);
 
   const state = useLive({

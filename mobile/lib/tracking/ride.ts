@@ -18,12 +18,13 @@ export interface Ride {
 }
 
 /** Over an hour of fixes. */
-const LONGEST_TRAIL = 1_000;
+export const LONGEST_TRAIL = 1_000;
 /** A smaller step is GPS noise, and says nothing about direction. */
 const TELLING_STEP_METRES = 8;
 
-export function newRide(kitchen: Point, door: Point): Ride {
-  return { fixes: [], frame: frameAround([kitchen, door]) };
+export function newRide(kitchen: Point, door: Point, earlier: RiderFix[] = []): Ride {
+  const start: Ride = { fixes: [], frame: frameAround([kitchen, door]) };
+  return earlier.reduce((ride, fix) => extendRide(ride, fix, door), start);
 }
 
 /** Gives the same ride back when the fix is where the rider already is. */

@@ -32,7 +32,7 @@ export function storyOf(order: Order): Story {
   const stories: Record<OrderStatus, Story> = {
     placed: { title: 'Order placed', detail: 'Waiting for the kitchen to accept it.' },
     accepted: { title: 'Order accepted', detail: 'The kitchen will start on it shortly.' },
-    preparing: { title: 'Being cooked', detail: 'Your food is on the stove.' },
+    preparing: { title: 'Being cooked', detail: 'Made fresh for you.' },
     ready: { title: 'Packed and ready', detail: 'A rider will pick it up next.' },
     picked_up: { title: 'On its way', detail: `${order.rider?.name ?? 'Your rider'} is bringing your food.` },
     delivered: { title: 'Delivered', detail: 'Enjoy your meal.' },

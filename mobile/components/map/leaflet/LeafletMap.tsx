@@ -5,6 +5,7 @@ import {
   useCallback,
   useEffect,
   useEffectEvent,
+  useRef,
   useState,
   type CSSProperties,
   type KeyboardEvent,
@@ -15,6 +16,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useConfig } from '@/lib/config';
 import { useReduceMotion } from '@/lib/device/reduce-motion';
+import type { Frame } from '@/lib/tracking/frame';
 import { FRAME_PADDING, type MapScene } from '../scene';
 import { GroundLayer } from './ground-layer';
 import { Line, Pin } from './overlays';
@@ -74,7 +76,14 @@ function Contents({ map, ...scene }: MapScene & { map: Leaflet }): ReactElement 
   const moved = useEffectEvent(() => onMovedByUser?.());
   const picked = useEffectEvent((lat: number, lng: number) => onPick?.({ lat, lng }));
 
-  useEffect(() => fit(true), [frame, coveredBottom]);
+  const fitted = useRef<Frame>(undefined);
+  useEffect(() => {
+    // Leaflet ignores a new view that is asked for during a zoom.
+    if (zooming || fitted.current === frame) return;
+    fit(fitted.current !== undefined);
+    fitted.current = frame;
+  }, [frame, zooming]);
+
   useEffect(() => {
     const handlers: Parameters<Leaflet['on']>[0] & object = {
       zoomstart: () => setZooming(true),
@@ -84,9 +93,10 @@ function Contents({ map, ...scene }: MapScene & { map: Leaflet }): ReactElement 
       click: ({ latlng }) => picked(latlng.lat, latlng.wrap().lng),
     };
     map.on(handlers);
-    // Fires once at the start too. A screen that is covered by another has no size.
     const resizing = new ResizeObserver(() => {
-      if (map.getContainer().clientHeight === 0) return;
+      const { clientWidth, clientHeight } = map.getContainer();
+      // A screen that is covered by another has no size.
+      if (clientHeight === 0 || map.getSize().equals([clientWidth, clientHeight])) return;
       map.invalidateSize({ animate: false });
       fit(false);
     });

@@ -1,10 +1,13 @@
-import { formatDistance, METRES_PER_DEGREE, type Point } from '@chicken-mutton/core';
+import { formatDistance, headingDegrees, METRES_PER_DEGREE, type Point } from '@chicken-mutton/core';
 import { circle, divIcon, layerGroup, marker, type LayerGroup, type Map as LeafletMap } from 'leaflet';
 import { colors } from '@/constants/theme';
 
 const RADII_METRES = [50, 100, 250, 500, 1_000, 2_000, 4_000, 8_000, 16_000];
 /** A smaller ring would hide under the pin at its centre. */
 const SMALLEST_RADIUS_PX = 56;
+const TINTED_WITHIN_METRES = 2_000;
+/** Labels lie towards the middle of the view, a little to one side of the rider's line. */
+const LABEL_TURN_DEGREES = 30;
 
 /** Rings of distance around a place, which give a map without streets something to be read against. */
 export function distanceRings(map: LeafletMap, centre: Point): LayerGroup {
@@ -12,23 +15,34 @@ export function distanceRings(map: LeafletMap, centre: Point): LayerGroup {
 
   function draw(): void {
     rings.clearLayers();
+    const bearing = ((headingDegrees(centre, map.getCenter()) - LABEL_TURN_DEGREES) * Math.PI) / 180;
+    const middle = map.project(centre);
     for (const radius of RADII_METRES) {
-      const top = { lat: centre.lat + radius / METRES_PER_DEGREE, lng: centre.lng };
-      if (map.project(centre).distanceTo(map.project(top)) < SMALLEST_RADIUS_PX) continue;
+      const pixels = middle.distanceTo(map.project([centre.lat + radius / METRES_PER_DEGREE, centre.lng]));
+      if (pixels < SMALLEST_RADIUS_PX) continue;
+      const labelAt = map.unproject(middle.add([pixels * Math.sin(bearing), -pixels * Math.cos(bearing)]));
       const label = Object.assign(document.createElement('span'), { ariaHidden: 'true' });
       label.textContent = formatDistance(radius);
       const icon = divIcon({ html: label, className: 'map-ring-label', iconSize: [0, 0] });
-      const look = { color: colors.hint, opacity: 0.35, weight: 1, fillColor: colors.white, fillOpacity: 0.14 };
+      const look = {
+        color: colors.brand,
+        opacity: 0.3,
+        weight: 1,
+        fill: radius <= TINTED_WITHIN_METRES,
+        fillOpacity: 0.025,
+      };
       const ring = circle(centre, { radius, interactive: false, ...look });
-      rings.addLayer(ring).addLayer(marker(top, { icon, interactive: false, keyboard: false, zIndexOffset: -10_000 }));
+      rings
+        .addLayer(ring)
+        .addLayer(marker(labelAt, { icon, interactive: false, keyboard: false, zIndexOffset: -10_000 }));
       ring.bringToBack();
     }
   }
 
   return rings
     .on('add', () => {
-      map.on('zoomend', draw);
+      map.on('moveend', draw);
       draw();
     })
-    .on('remove', () => map.off('zoomend', draw));
+    .on('remove', () => map.off('moveend', draw));
 }

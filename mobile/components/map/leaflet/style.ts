@@ -15,8 +15,8 @@ export const MAP_STYLE = `
 .leaflet-zoom-anim .leaflet-zoom-animated{transition:transform .25s cubic-bezier(0,0,.25,1)}
 .leaflet-grab{cursor:grab}.leaflet-dragging .leaflet-grab{cursor:grabbing}
 .leaflet-bottom.leaflet-left{position:absolute;z-index:5;left:12px;bottom:calc(var(--covered) + 12px);pointer-events:none}
-.leaflet-control-scale-line{${pill};box-sizing:border-box;padding:0 5px;border:2px solid ${colors.muted};border-top:0;text-shadow:0 0 3px ${colors.white}}
+.leaflet-control-scale-line{${pill};box-sizing:border-box;padding:0 5px;border:2px solid ${colors.muted};border-top:0;background:${colors.white}cc}
 .map-pin>*{width:max-content;position:absolute;transform:translate(-50%,-50%)}
 .map-pin *{pointer-events:none!important}
-.map-ring-label>*{${pill};position:absolute;transform:translate(-50%,-50%);padding:0 6px;border-radius:8px;background:${colors.land}}
+.map-ring-label>*{${pill};position:absolute;transform:translate(-50%,-50%);padding:0 6px;border-radius:8px;background:${colors.white}}
 `;
