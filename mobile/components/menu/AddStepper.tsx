@@ -24,7 +24,11 @@ export function AddStepper({ dish, actions }: { dish: Dish; actions: DishActions
   const hasChoice = dish.portions.length > 1;
   const canAdd = online && dish.available;
   const color = !canAdd ? 'muted' : latest ? 'white' : 'brand-strong';
-  const box = !canAdd ? 'border-mist bg-fill' : latest ? 'border-brand-strong bg-brand-strong' : 'border-brand bg-white';
+  const box = !canAdd
+    ? 'border-mist bg-fill'
+    : latest
+      ? 'border-brand-strong bg-brand-strong'
+      : 'border-brand bg-white';
 
   function addOne(): void {
     const candidates = dish.portions.filter(({ name }) => !latest || lines.some(({ portion }) => portion === name));

@@ -8,8 +8,7 @@ import { nextOpening } from '@/lib/menu/hours';
 import { formatClock } from '@/lib/time';
 
 /** Why this menu can be browsed but not ordered from. */
-export function AreaNotice({ area, kitchen }: { area: Coverage; kitchen: Kitchen }): ReactElement | null {
-  if (area.served) return null;
+export function AreaNotice({ area, kitchen }: { area: Coverage; kitchen: Kitchen }): ReactElement {
   if (!area.kitchenClosed) return <CoverageResult coverage={area} />;
   const opening = nextOpening(kitchen, serverNow());
   const outlook = opening ? `It opens at ${formatClock(opening)}.` : 'You can order when it opens.';

@@ -1,5 +1,4 @@
-import { formatRupees, itemCount, shortfallPaise, subtotalOf } from '@chicken-mutton/core';
-import type { Cart, Coverage, Menu } from '@chicken-mutton/core';
+import { formatRupees, itemCount, type Coverage, type Menu } from '@chicken-mutton/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
@@ -8,19 +7,29 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { shadows } from '@/constants/theme';
+import { reviewCart, type CartReview } from '@/lib/cart/review';
 import { useCart } from '@/store/cart';
 
 const ARROW = <Icon icon={ChevronRight} size={18} strokeWidth={3} color="white" />;
 
-/** The first thing that stands between this cart and an order, if anything does. */
-function remarkOn(cart: Cart, area: Coverage, menu: Menu | undefined): string {
-  if (cart.kitchenId !== area.browseKitchenId) return 'From another kitchen';
-  const soldOut = menu?.dishes.find(({ id, available }) => !available && cart.lines.some((line) => line.dishId === id));
-  if (soldOut) return `Sold out: ${soldOut.name}`;
-  if (!area.served) return area.kitchenClosed ? 'The kitchen is closed' : 'We do not deliver here yet';
-  const shortfall = shortfallPaise(subtotalOf(cart.lines), area.minOrderPaise ?? 0);
-  if (shortfall > 0) return `Add ${formatRupees(shortfall)} more to order`;
-  return area.deliveryFeePaise ? 'Plus delivery and tax' : 'Plus tax. Free delivery';
+function remarkOn({ obstacle, bill }: CartReview): string {
+  switch (obstacle?.kind) {
+    case undefined:
+      return bill.deliveryFeePaise > 0 ? 'Plus delivery and tax' : 'Plus tax. Free delivery';
+    case 'no_area':
+    case 'not_served':
+      return 'We do not deliver here yet';
+    case 'kitchen_closed':
+      return 'The kitchen is closed';
+    case 'other_kitchen':
+      return 'From another kitchen';
+    case 'sold_out':
+      return `Sold out: ${obstacle.changes.dropped.map(({ name }) => name).join(', ')}`;
+    case 'price_changed':
+      return 'A price has changed';
+    case 'below_minimum':
+      return `Add ${formatRupees(obstacle.shortfallPaise)} more to order`;
+  }
 }
 
 export const CartBar = memo(function CartBar({ area, menu }: { area: Coverage; menu?: Menu }): ReactElement | null {
@@ -28,8 +37,9 @@ export const CartBar = memo(function CartBar({ area, menu }: { area: Coverage; m
   const count = itemCount(cart.lines);
   if (count === 0) return null;
   const items = `${count} ${count === 1 ? 'item' : 'items'}`;
-  const total = formatRupees(subtotalOf(cart.lines));
-  const remark = remarkOn(cart, area, menu);
+  const review = reviewCart(cart, area, menu);
+  const total = formatRupees(review.bill.subtotalPaise);
+  const remark = remarkOn(review);
 
   return (
     <View className="absolute inset-x-0 bottom-3 items-center px-gutter" style={{ pointerEvents: 'box-none' }}>

@@ -12,8 +12,8 @@ import { priceList } from './labels';
 
 /** The picture's box for each width of card. */
 export const PICTURE_SIZES = {
-  narrow: { width: 'w-[124px]', height: 'h-[124px]' },
-  regular: { width: 'w-[156px]', height: 'h-[144px]' },
+  narrow: { width: 'w-[124px]', height: 'h-[144px]' },
+  regular: { width: 'w-[156px]', height: 'h-[156px]' },
   roomy: { width: 'w-[208px]', height: 'h-[164px]' },
 };
 export type CardSize = keyof typeof PICTURE_SIZES;

@@ -84,38 +84,46 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
     list.current?.jumpTo(group);
   }, []);
 
+  const hasChips = offered.length + titles.length > 0;
+  const hasHeadings = rows[0]?.kind === 'heading';
   const header = useMemo(
     () =>
       searching ? null : (
-        <View className={classes('gap-3 px-gutter', (!area.served || groups[0]?.title === null) && 'pt-3')}>
-          <AreaNotice area={area} kitchen={kitchen} />
-          <OrdersOnTheirWay />
+        <View className={classes('px-gutter', !hasHeadings && 'pb-3')}>
+          {!area.served && (
+            <View className="mt-3">
+              <AreaNotice area={area} kitchen={kitchen} />
+            </View>
+          )}
+          <OrdersOnTheirWay className="mt-3" />
           <OrderAgainCard />
         </View>
       ),
-    [searching, area, kitchen, groups],
+    [searching, area, kitchen, hasHeadings],
   );
 
   return (
     <>
-      <View className={classes('border-b border-line', columns === 2 ? 'flex-row items-center py-1.5' : 'pt-1')}>
+      <View className={classes('border-b border-line bg-white', columns === 2 && 'flex-row items-center')}>
         {!searching && (
           <Segments
             label="Menu sections"
             options={SECTIONS}
             value={category}
             onChange={(chosen) => change({ category: chosen })}
-            className={columns === 2 ? 'ml-gutter w-[280px]' : 'mx-gutter mt-1'}
+            className={columns === 2 ? 'my-2 ml-gutter w-[280px]' : classes('mx-gutter mt-2', !hasChips && 'mb-2')}
           />
         )}
-        <MenuChips
-          offered={offered}
-          filters={filters}
-          onToggle={toggle}
-          groups={titles}
-          groupInView={titles.find((title) => title === groupInView) ?? titles[0]}
-          onJump={jump}
-        />
+        {hasChips && (
+          <MenuChips
+            offered={offered}
+            filters={filters}
+            onToggle={toggle}
+            groups={titles}
+            groupInView={titles.find((title) => title === groupInView) ?? titles[0]}
+            onJump={jump}
+          />
+        )}
       </View>
       <DishList
         ref={list}

@@ -17,7 +17,7 @@ interface MenuChipsProps {
 }
 
 /** One row: the filters, then a chip for each group, with the one being read lit and kept in view. */
-export const MenuChips = memo(function MenuChips(props: MenuChipsProps): ReactElement | null {
+export const MenuChips = memo(function MenuChips(props: MenuChipsProps): ReactElement {
   const { offered, filters, onToggle, groups, groupInView, onJump } = props;
   const scroller = useRef<ScrollView>(null);
   const litChip = useRef<View>(null);
@@ -32,7 +32,6 @@ export const MenuChips = memo(function MenuChips(props: MenuChipsProps): ReactEl
     });
   }, [groupInView, groups]);
 
-  if (offered.length === 0 && groups.length === 0) return null;
   return (
     <ScrollView
       ref={scroller}

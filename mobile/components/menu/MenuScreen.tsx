@@ -52,7 +52,7 @@ export function MenuScreen({ area }: { area: Coverage }): ReactElement {
       title="Menu"
       headerTone="brand"
       header={<MenuHeader area={area} query={query} onQuery={setQuery} wide={layout.columns === 2} />}
-      banner={menu && <OfflineBanner message="This is the saved menu. Reconnect to order." className="mx-gutter mt-2" />}
+      banner={menu && <OfflineBanner message="This is the saved menu. Reconnect to order." />}
       scroll={false}
       wide
     >

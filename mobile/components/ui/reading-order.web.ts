@@ -10,7 +10,10 @@ function sortRows(scroller: HTMLElement): void {
   const sorted = [...rows].sort((a, b) => parseFloat(a.style.top) - parseFloat(b.style.top));
   if (sorted.every((row, index) => row === rows[index])) return;
   // Moving an element takes its focus away, so the others are moved around the one that has it.
-  const fixed = Math.max(0, sorted.findIndex((row) => row.contains(document.activeElement)));
+  const fixed = Math.max(
+    0,
+    sorted.findIndex((row) => row.contains(document.activeElement)),
+  );
   sorted[fixed]?.before(...sorted.slice(0, fixed));
   sorted[fixed]?.after(...sorted.slice(fixed + 1));
 }

@@ -7,7 +7,7 @@ export const menuKey = (kitchenId: string | null | undefined): unknown[] => ['me
 /** Drops a request that is under way, whose reply may predate the change, and asks again. */
 export async function refetchMenu(kitchenId: string): Promise<void> {
   const queryKey = menuKey(kitchenId);
-  await queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
+  await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
 

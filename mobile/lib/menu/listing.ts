@@ -48,7 +48,8 @@ export function rowsOf(groups: DishGroup[], columns: number): MenuRow[] {
       rows.push({ kind: 'heading', key: `heading ${position}`, group, count: dishes.length });
     }
     dishes.forEach(({ id }, index) => {
-      if (index % columns === 0) rows.push({ kind: 'dishes', key: id, group, dishes: dishes.slice(index, index + columns) });
+      if (index % columns === 0)
+        rows.push({ kind: 'dishes', key: id, group, dishes: dishes.slice(index, index + columns) });
     });
     return rows;
   });

@@ -24,7 +24,7 @@ export const LOCAL_WORDS = [
   'raan leg रान',
   'rogan roghan रोगन',
   'josh जोश',
-  'hot spicy teekha तीखा',
+  'hot spicy तीखा',
 ].map((line) => line.normalize('NFD').split(' '));
 
 /** Words that say nothing about which dish is meant. */

@@ -15,7 +15,8 @@ import { formatClock } from '@/lib/time';
 function standing(kitchen: Kitchen, open: boolean): { title: string; detail: string; tone: Tone } {
   if (!open) return { title: 'Closed', detail: 'Nobody can order until you switch this on.', tone: 'danger' };
   const opening = nextOpening(kitchen, serverNow());
-  if (opening) return { title: 'Outside opening hours', detail: `Orders start at ${formatClock(opening)}.`, tone: 'warning' };
+  if (opening)
+    return { title: 'Outside opening hours', detail: `Orders start at ${formatClock(opening)}.`, tone: 'warning' };
   return { title: 'Open', detail: 'Customers can order.', tone: 'success' };
 }
 

@@ -13,7 +13,12 @@ const LOAD_AHEAD_MS = 1_500;
 
 const WAITING = (
   <View className="absolute inset-0 z-10 items-center justify-center" style={{ pointerEvents: 'none' }}>
-    <View role="progressbar" aria-label="Opening the dish" className="rounded-full bg-white p-4" style={shadows.floating}>
+    <View
+      role="progressbar"
+      aria-label="Opening the dish"
+      className="rounded-full bg-white p-4"
+      style={shadows.floating}
+    >
       <Spinner color="brand" />
     </View>
   </View>
