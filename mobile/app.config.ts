@@ -41,7 +41,7 @@ const config: ExpoConfig = {
   web: { output: 'static', favicon: './assets/brand/favicon.png' },
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/brand/splash.png', imageWidth: 160, backgroundColor: colors.brand }],
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -46,6 +46,7 @@ async function addServiceWorker(): Promise<void> {
     globDirectory: stagingDir,
     globPatterns: ['**/*.{html,js,css,woff2,svg,ico,wav}'],
     globIgnores: [],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     swDest: path.join(stagingDir, 'sw.js'),
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     ignoreURLParametersMatching: [/./],
@@ -53,7 +54,8 @@ async function addServiceWorker(): Promise<void> {
     sourcemap: false,
     mode: 'production',
     clientsClaim: true,
-    skipWaiting: true,
+    // A new version waits for open tabs to close, since they may still need the old version's chunks.
+    skipWaiting: false,
     runtimeCaching: [
       {
         urlPattern: /\/photos\//,

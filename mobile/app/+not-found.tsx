@@ -1,1 +1,6 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
+
+export default function NotFoundRoute(): ReactElement {
+  return <Later screen="notFound" />;
+}

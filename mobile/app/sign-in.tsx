@@ -1,1 +1,6 @@
-export { SignInScreen as default } from '@/components/accounts/SignInScreen';
+import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
+
+export default function SignInRoute(): ReactElement {
+  return <Later screen="signIn" />;
+}

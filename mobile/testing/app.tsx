@@ -1,5 +1,5 @@
 import type { Cart, Coverage, SignedIn } from '@chicken-mutton/core';
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 import path from 'node:path';
 import { phone } from './phone';
 import type { ScriptedSocket } from './scripted-socket';
@@ -30,14 +30,14 @@ export function appModule<Module = any>(name: string): Module {
 }
 
 /** Kills the app at once. What it had stored on the phone stays. */
-export function closeApp() {
+export async function closeApp() {
   phone.killApp();
-  cleanup();
+  await cleanupAsync();
 }
 
 /** Starts the app's code with no screens, as the system does for a background task. */
 export async function bootApp(server: TestServer, { account, area, cart, guestTokens, socket }: LaunchOptions = {}) {
-  closeApp();
+  await closeApp();
   process.env.EXPO_PUBLIC_API_URL = server.phoneUrl;
   jest.resetModules();
   if (account) await appModule('@/store/session').useAccount.save({ account });
@@ -56,6 +56,6 @@ export async function launchApp(server: TestServer, options: LaunchOptions = {})
 
   // Replies and socket events arrive when they will, outside act(); tests wait for what they expect to see.
   (globalThis as any).IS_REACT_ACT_ENVIRONMENT = false;
-  render(<ExpoRoot context={requireContext(path.join(__dirname, '../app'))} location={options.at ?? '/'} />);
+  await renderAsync(<ExpoRoot context={requireContext(path.join(__dirname, '../app'))} location={options.at ?? '/'} />);
   return { router, path: (): string => store.getRouteInfo().pathname };
 }

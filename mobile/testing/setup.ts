@@ -35,7 +35,7 @@ Linking.addEventListener = (event, listener) => phone.listen(event, listener) as
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 configure({ asyncUtilTimeout: 20_000 });
 
-afterEach(() => {
-  closeApp();
+afterEach(async () => {
+  await closeApp();
   phone.factoryReset();
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { AddressFormScreen } from '@/components/addresses/AddressFormScreen';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 
-export default function AddressRoute(): ReactElement {
+export default function AddressFormRoute(): ReactElement {
   return (
     <RoleGate allow="customer">
-      <AddressFormScreen />
+      <Later screen="addressForm" />
     </RoleGate>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { AddressesScreen } from '@/components/addresses/AddressesScreen';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 
 export default function AddressesRoute(): ReactElement {
   return (
     <RoleGate allow="customer">
-      <AddressesScreen />
+      <Later screen="addresses" />
     </RoleGate>
   );
 }

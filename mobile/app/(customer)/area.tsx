@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { AreaScreen } from '@/components/coverage/AreaScreen';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 
 export default function AreaRoute(): ReactElement {
   return (
     <RoleGate allow="customer">
-      <AreaScreen />
+      <Later screen="area" />
     </RoleGate>
   );
 }

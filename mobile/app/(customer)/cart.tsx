@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { CartScreen } from '@/components/cart/CartScreen';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 
 export default function CartRoute(): ReactElement {
   return (
     <RoleGate allow="customer">
-      <CartScreen />
+      <Later screen="cart" />
     </RoleGate>
   );
 }

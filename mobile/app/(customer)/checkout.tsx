@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { CheckoutScreen } from '@/components/checkout/CheckoutScreen';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 
 export default function CheckoutRoute(): ReactElement {
   return (
     <RoleGate allow="customer">
-      <CheckoutScreen />
+      <Later screen="checkout" />
     </RoleGate>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { HelpScreen } from '@/components/profile/HelpScreen';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 
 export default function HelpRoute(): ReactElement {
   return (
     <RoleGate allow="customer">
-      <HelpScreen />
+      <Later screen="help" />
     </RoleGate>
   );
 }

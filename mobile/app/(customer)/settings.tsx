@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { SettingsScreen } from '@/components/profile/SettingsScreen';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 
 export default function SettingsRoute(): ReactElement {
   return (
     <RoleGate allow="customer">
-      <SettingsScreen />
+      <Later screen="settings" />
     </RoleGate>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
-import { TrackingScreen } from '@/components/tracking/TrackingScreen';
 
-export default function TrackRoute(): ReactElement {
+export default function TrackingRoute(): ReactElement {
   return (
     <RoleGate allow="customer">
-      <TrackingScreen />
+      <Later screen="tracking" />
     </RoleGate>
   );
 }

@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import type { ReactElement } from 'react';
-import { KitchenLiveSync } from '@/components/kitchen/KitchenLiveSync';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { RoleTabs } from '@/components/shell/RoleTabs';
 
@@ -13,7 +13,7 @@ const TABS = [
 export default function KitchenLayout(): ReactElement {
   return (
     <RoleGate allow="kitchen">
-      <KitchenLiveSync />
+      <Later screen="kitchenSync" unseen />
       <RoleTabs tabs={TABS} />
     </RoleGate>
   );

@@ -1,1 +1,6 @@
-export { KitchenBoardScreen as default } from '@/components/kitchen/KitchenBoardScreen';
+import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
+
+export default function KitchenBoardRoute(): ReactElement {
+  return <Later screen="kitchenBoard" />;
+}

@@ -1,1 +1,6 @@
-export { KitchenMenuScreen as default } from '@/components/kitchen/KitchenMenuScreen';
+import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
+
+export default function KitchenMenuRoute(): ReactElement {
+  return <Later screen="kitchenMenu" />;
+}

@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RiderLiveSync } from '@/components/rider/RiderLiveSync';
+import { Later } from '@/components/shell/Later';
 import { RoleGate } from '@/components/shell/RoleGate';
 
 export default function RiderLayout(): ReactElement {
   return (
     <RoleGate allow="rider">
-      <RiderLiveSync />
+      <Later screen="riderSync" unseen />
       <Stack screenOptions={{ headerShown: false }} />
     </RoleGate>
   );

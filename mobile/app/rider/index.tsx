@@ -1,1 +1,6 @@
-export { RiderHomeScreen as default } from '@/components/rider/RiderHomeScreen';
+import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
+
+export default function RiderHomeRoute(): ReactElement {
+  return <Later screen="riderHome" />;
+}

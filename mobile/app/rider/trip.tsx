@@ -1,1 +1,6 @@
-export { TripScreen as default } from '@/components/rider/TripScreen';
+import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
+
+export default function TripRoute(): ReactElement {
+  return <Later screen="trip" />;
+}

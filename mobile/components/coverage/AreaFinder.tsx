@@ -22,13 +22,19 @@ async function lookUp(where: string | typeof HERE): Promise<Coverage> {
   return fetchCoverage(where === HERE ? await currentPosition() : { pincode: where });
 }
 
+interface AreaFinderProps {
+  onChosen: (area: Coverage) => void;
+  /** Called as each look-up starts. */
+  onSearch?: () => void;
+}
+
 /** Finds the customer's area from their position or a PIN code, and says whether it is served. */
-export function AreaFinder({ onChosen }: { onChosen: (area: Coverage) => void }): ReactElement {
+export function AreaFinder({ onChosen, onSearch }: AreaFinderProps): ReactElement {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
   const input = useRef<TextInput>(null);
   const samples = useConfig().data?.demo?.pincodes;
-  const search = useMutation({ mutationFn: lookUp });
+  const search = useMutation({ mutationFn: lookUp, onMutate: onSearch });
   const coverage = search.data;
   const locating = search.isPending && search.variables === HERE;
   const noPosition = search.error instanceof DeviceProblem;

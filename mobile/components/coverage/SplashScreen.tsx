@@ -1,6 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { fetchLaterScreens } from '@/components/shell/Later';
 import { StartingScreen } from '@/components/shell/StartingScreen';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
@@ -25,7 +26,7 @@ export function SplashScreen(): ReactElement {
         title="Where should we deliver?"
         detail="Biryani, karahi, kebabs and more, tracked live from our kitchen to your door."
       />
-      <AreaFinder onChosen={setArea} />
+      <AreaFinder onSearch={() => void fetchLaterScreens()} onChosen={setArea} />
       <View className="mt-auto flex-row flex-wrap items-center justify-center">
         <Text color="muted">Ordered before, or work with us?</Text>
         <Button label="Sign in" variant="link" onPress={() => router.push('/sign-in')} />

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { colors } from '@/constants/theme';
@@ -16,13 +16,7 @@ import { queryClient } from '@/lib/query-client';
 import { restoreDevice } from '@/lib/start-up';
 import { useArea } from '@/store/area';
 import { useSession } from '@/store/session';
-
-const CustomerLiveSync = lazy(async () => ({
-  default: (await import('@/components/tracking/CustomerLiveSync')).CustomerLiveSync,
-}));
-const CheckoutSync = lazy(async () => ({
-  default: (await import('@/components/checkout/CheckoutSync')).CheckoutSync,
-}));
+import { Later } from './Later';
 
 /** Work that goes on under every screen, starting once the first screen has been passed. */
 function Background(): ReactElement | null {
@@ -35,12 +29,7 @@ function Background(): ReactElement | null {
   }, [settledIn]);
 
   if (!settledIn || (user && user.role !== 'customer')) return null;
-  return (
-    <Suspense>
-      <CustomerLiveSync key={user?.id} />
-      <CheckoutSync />
-    </Suspense>
-  );
+  return <Later key={user?.id} screen="customerSync" unseen />;
 }
 
 /** Every screen is in this one stack, so that clearing it clears the whole history. */

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { AreaScreen } from '@/components/coverage/AreaScreen';
-import { MenuScreen } from '@/components/menu/MenuScreen';
-import { useArea } from '@/store/area';
+import { Later } from '@/components/shell/Later';
 
 export default function HomeRoute(): ReactElement {
-  const area = useArea();
-  return area ? <MenuScreen area={area} /> : <AreaScreen onHome />;
+  return <Later screen="home" />;
 }

@@ -1,1 +1,6 @@
-export { OrdersScreen as default } from '@/components/orders/OrdersScreen';
+import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
+
+export default function OrdersRoute(): ReactElement {
+  return <Later screen="orders" />;
+}

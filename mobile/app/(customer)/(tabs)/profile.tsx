@@ -1,1 +1,6 @@
-export { ProfileScreen as default } from '@/components/profile/ProfileScreen';
+import type { ReactElement } from 'react';
+import { Later } from '@/components/shell/Later';
+
+export default function ProfileRoute(): ReactElement {
+  return <Later screen="profile" />;
+}

@@ -1,0 +1,49 @@
+import { expect, test } from './support/test';
+
+test('the first screen is static HTML, and what is typed before the code arrives is not lost', async ({ page }) => {
+  let releaseCode = () => {};
+  const held = new Promise<void>((resolve) => (releaseCode = resolve));
+  await page.route('**/*.js', (route) => held.then(() => route.continue()));
+  await page.goto('/', { waitUntil: 'commit' });
+  await page.getByLabel('PIN code', { exact: true }).fill('411001');
+  releaseCode();
+  await expect(page.getByText('We deliver here')).toBeVisible();
+});
+
+test('the first screen transfers at most 450 kB, with none of the later screens', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Pune' })).toBeVisible();
+  const loaded = await page.evaluate(() =>
+    (performance.getEntries() as PerformanceResourceTiming[]).map(({ name, transferSize = 0 }) => ({
+      name,
+      transferSize,
+    })),
+  );
+  expect(loaded.filter(({ name }) => name.includes('later-screens'))).toEqual([]);
+  expect(loaded.reduce((bytes, { transferSize }) => bytes + transferSize, 0)).toBeLessThanOrEqual(450_000);
+});
+
+test('a failed download of the later screens can be tried again', async ({ page }) => {
+  await page.route('**/later-screens-*', (route) => route.abort());
+  await page.goto('/sign-in');
+  await expect(page.getByText('No connection')).toBeVisible();
+  await page.unroute('**/later-screens-*');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByLabel('Mobile number')).toBeVisible();
+});
+
+test.describe('with location allowed', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 18.5153, longitude: 73.8568 } });
+
+  test('the position finds the area, which can be changed later', async ({ page }) => {
+    await page.goto('/');
+    await expect(page.getByRole('button', { name: 'Pune' })).toBeVisible();
+    await page.getByRole('button', { name: 'Use my location' }).click();
+    await page.getByRole('button', { name: 'See the menu' }).click();
+    await page.getByRole('button', { name: /Pune/ }).click();
+    await page.getByLabel('PIN code', { exact: true }).fill('226001');
+    await page.getByRole('button', { name: 'See the menu' }).click();
+    await expect(page).toHaveURL('/home');
+    await expect(page.getByRole('button', { name: /Lucknow/ })).toBeVisible();
+  });
+});
