@@ -71,8 +71,8 @@ test.describe('with the app kept for offline use', () => {
     await takeTo(order.id, 'accepted');
     await expectReached(page, 'Accepted');
     const minutesLeft = Number(/\d+/.exec(await page.getByText(/^Arriving in about/).innerText()));
-    await page.waitForFunction('navigator.serviceWorker.controller');
-    await page.waitForFunction(`Object.values(localStorage).some((stored) => stored.includes('"accepted"'))`);
+    await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+    await expect.poll(() => page.evaluate('Object.values(localStorage).join()')).toContain('"accepted"');
 
     await context.setOffline(true);
     await expect(reconnecting(page)).toBeVisible();

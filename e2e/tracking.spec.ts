@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, type Point } from '@chicken-mutton/core';
+import { type Order, pointBetween } from '@chicken-mutton/core';
 import type { Page } from '@playwright/test';
 import { bodyOf, move, pay, placeOrder, puneCrew, signIn } from '../server/src/testing/people';
 import { openApp } from './support/device-state';
@@ -6,7 +6,8 @@ import { expect, test } from './support/test';
 import { expectReached, openTracking, shareFix, step, tapSocket } from './support/tracking-steps';
 
 const riderPin = (page: Page) => page.getByRole('img', { name: 'Rider' });
-const metresEast = ({ lat, lng }: Point, metres: number) => ({ lat, lng: lng + metres / METRES_PER_DEGREE });
+/** The door is 2.5 km east of the kitchen. */
+const along = (order: Order, share: number) => pointBetween(order.kitchen, order.addressSnapshot!, share);
 
 test('acceptance check 7: the timeline follows each step of a cash order without a refresh', async ({
   page,
@@ -48,11 +49,11 @@ test('acceptance check 8, scenario 7: the marker moves, goes stale after 60 s of
   const pickedUp = await takeTo(order.id, 'picked_up');
   await expect(page.getByRole('button', { name: `Call ${pickedUp.rider?.name}` })).toBeVisible();
 
-  await shareFix(rider, order, metresEast(order.kitchen, 100));
+  await shareFix(rider, order, along(order, 0.05));
   await expect(riderPin(page)).toBeInViewport();
   await expect(page.getByRole('img', { name: 'You' })).toBeInViewport();
   const start = await riderPin(page).boundingBox();
-  await shareFix(rider, order, { ...metresEast(order.kitchen, 700), heading: 90 });
+  await shareFix(rider, order, { ...along(order, 0.28), heading: 90 });
   await expect.poll(async () => (await riderPin(page).boundingBox())!.x).toBeGreaterThan(start!.x + 30);
   await expect(page.getByTestId('rider-heading')).toHaveAttribute('style', /rotate\(90deg\)/);
   await expect(page.getByText('1.8 km away')).toBeVisible();
@@ -61,7 +62,7 @@ test('acceptance check 8, scenario 7: the marker moves, goes stale after 60 s of
   await server.advance(61_000);
   await page.clock.setSystemTime(server.clock.now());
   await expect(page.getByText('Location updating…')).toBeVisible();
-  await shareFix(rider, order, metresEast(order.kitchen, 800));
+  await shareFix(rider, order, along(order, 0.3));
   await expect(page.getByText('Location updating…')).toBeHidden();
 });
 

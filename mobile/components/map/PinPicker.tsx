@@ -25,9 +25,9 @@ const DIRECTIONS = ['north', 'north-east', 'east', 'south-east', 'south', 'south
 /** The pin in words, for a map with no streets and for screen readers. */
 function describePin(pin: Point, centre: Point): string {
   const metres = distanceMetres(centre, pin);
-  if (metres < 10) return 'The pin is at the centre of this PIN code.';
+  if (metres < 10) return 'The pin is at the PIN code’s centre.';
   const direction = DIRECTIONS[Math.round(headingDegrees(centre, pin) / 45) % DIRECTIONS.length];
-  return `The pin is ${formatDistance(metres)} ${direction} of the centre of this PIN code.`;
+  return `The pin is ${formatDistance(metres)} ${direction} of the PIN code’s centre.`;
 }
 
 const samePlace = (a: Point, b: Point): boolean => a.lat === b.lat && a.lng === b.lng;

@@ -145,7 +145,8 @@ export function LeafletMap(scene: MapScene): ReactElement {
       const created = createMap(container, {
         ...{ center: start, zoom: 15, minZoom: 10, maxZoom: 18, zoomSnap: 0.25 },
         ...{ zoomControl: false, attributionControl: false, fadeAnimation: false },
-        // The wheel scrolls the page; keys and resizing are handled here.
+        // One finger and the wheel scroll the page; two fingers move the map. Keys and resizing are handled here.
+        dragging: !matchMedia('(pointer: coarse)').matches,
         ...{ scrollWheelZoom: false, boxZoom: false, keyboard: false, trackResize: false },
       });
       control.scale({ imperial: false, maxWidth: 80 }).addTo(created);
@@ -180,7 +181,7 @@ export function LeafletMap(scene: MapScene): ReactElement {
         aria-label={`${label}. The arrow keys move ${onPick ? 'the pin' : 'the map'}.`}
         tabIndex={0}
         onKeyDown={stepByKey}
-        onTouchMove={onMovedByUser}
+        onTouchMove={({ touches }) => touches.length > 1 && onMovedByUser?.()}
         style={{ position: 'absolute', inset: 0, zIndex: 0, '--covered': `${coveredBottom}px` } as CSSProperties}
       />
       {map && <Contents map={map} {...scene} />}

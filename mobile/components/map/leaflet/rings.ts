@@ -1,11 +1,19 @@
 import { formatDistance, headingDegrees, METRES_PER_DEGREE, type Point } from '@chicken-mutton/core';
-import { circle, divIcon, layerGroup, marker, type LayerGroup, type Map as LeafletMap } from 'leaflet';
+import { circle, circleMarker, divIcon, layerGroup, marker, type LayerGroup, type Map as LeafletMap } from 'leaflet';
 import { colors } from '@/constants/theme';
 
 const RADII_METRES = [50, 100, 250, 500, 1_000, 2_000, 4_000, 8_000, 16_000];
 /** A smaller ring would hide under the pin at its centre. */
 const SMALLEST_RADIUS_PX = 56;
-const TINTED_WITHIN_METRES = 2_000;
+const TINTED_WITHIN_METRES = 1_000;
+const LOOK = {
+  color: colors.brand,
+  opacity: 0.35,
+  weight: 1,
+  fillColor: colors.white,
+  fillOpacity: 0.2,
+  interactive: false,
+};
 /** Labels lie towards the middle of the view, a little to one side of the rider's line. */
 const LABEL_TURN_DEGREES = 30;
 
@@ -14,7 +22,7 @@ export function distanceRings(map: LeafletMap, centre: Point): LayerGroup {
   const rings = layerGroup();
 
   function draw(): void {
-    rings.clearLayers();
+    rings.clearLayers().addLayer(circleMarker(centre, { ...LOOK, radius: 3, fillColor: colors.brand, fillOpacity: 1 }));
     const bearing = ((headingDegrees(centre, map.getCenter()) - LABEL_TURN_DEGREES) * Math.PI) / 180;
     const middle = map.project(centre);
     for (const radius of RADII_METRES) {
@@ -24,14 +32,7 @@ export function distanceRings(map: LeafletMap, centre: Point): LayerGroup {
       const label = Object.assign(document.createElement('span'), { ariaHidden: 'true' });
       label.textContent = formatDistance(radius);
       const icon = divIcon({ html: label, className: 'map-ring-label', iconSize: [0, 0] });
-      const look = {
-        color: colors.brand,
-        opacity: 0.3,
-        weight: 1,
-        fill: radius <= TINTED_WITHIN_METRES,
-        fillOpacity: 0.025,
-      };
-      const ring = circle(centre, { radius, interactive: false, ...look });
+      const ring = circle(centre, { ...LOOK, radius, fill: radius <= TINTED_WITHIN_METRES });
       rings
         .addLayer(ring)
         .addLayer(marker(labelAt, { icon, interactive: false, keyboard: false, zIndexOffset: -10_000 }));

@@ -4,7 +4,7 @@ const pill = `font:11px/16px ${fonts.semibold},sans-serif;color:${colors.muted};
 
 /** The few rules that our maps need. Leaflet's own sheet would hold up the first paint of every page. */
 export const MAP_STYLE = `
-.leaflet-container{overflow:hidden;touch-action:none;user-select:none;-webkit-user-select:none;-webkit-tap-highlight-color:transparent}
+.leaflet-container{overflow:hidden;touch-action:pan-x pan-y;user-select:none;-webkit-user-select:none;-webkit-tap-highlight-color:transparent}
 .leaflet-container:focus-visible{outline:none}
 .leaflet-container:focus-visible::after{content:"";position:absolute;inset:0;z-index:900;border:2px solid ${colors.ink};border-radius:16px;pointer-events:none}
 .leaflet-pane,.leaflet-layer,.leaflet-tile,.leaflet-tile-container,.leaflet-marker-icon,.leaflet-pane>svg{position:absolute;left:0;top:0;pointer-events:none}
