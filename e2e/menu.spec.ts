@@ -79,7 +79,7 @@ test('a twenty-first line is refused with the reason, in the list and in the she
 test("after a change of area, adding asks before it clears the other kitchen's cart", async ({ page, server }) => {
   await openApp(page, server, '/home', { cart: [['Butter Chicken', 'half', 2]] });
   await button(page, 'Delivering to Pune 411001. Change area').click();
-  await page.getByLabel('PIN code').fill('500001');
+  await page.getByRole('textbox', { name: 'PIN code' }).fill('500001');
   await button(page, 'See the menu').click();
   await expect(cartBar(page)).toContainText('From another kitchen');
 

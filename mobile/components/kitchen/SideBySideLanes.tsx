@@ -1,7 +1,7 @@
 import { STATUS_LABELS } from '@chicken-mutton/core';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import type { Lane } from '@/lib/kitchen/lanes';
 import { LaneHeading } from './LaneParts';
@@ -22,7 +22,7 @@ export function SideBySideLanes({ lanes, onMove }: { lanes: Lane[]; onMove: OnMo
           className="flex-1 rounded-card bg-fill px-1.5"
         >
           <LaneHeading lane={lane} />
-          <FlashList
+          <List
             data={lane.orders}
             tabIndex={0}
             keyExtractor={({ id }) => id}

@@ -1,7 +1,7 @@
 import { STATUS_LABELS, type Order } from '@chicken-mutton/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { List, type ListRef } from '@/components/ui/List';
 import { classes } from '@/components/ui/classes';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -38,7 +38,7 @@ function LaneShortcut({ lane: { name, orders }, onPress }: { lane: Lane; onPress
 
 /** A phone's board: one list, under counts that jump to their lane. */
 export function StackedLanes({ lanes, onMove }: { lanes: Lane[]; onMove: OnMove }): ReactElement {
-  const list = useRef<FlashListRef<Row>>(null);
+  const list = useRef<ListRef<Row>>(null);
   const rows = useMemo(() => lanes.flatMap((lane): Row[] => [lane, ...lane.orders]), [lanes]);
   return (
     <>
@@ -51,7 +51,7 @@ export function StackedLanes({ lanes, onMove }: { lanes: Lane[]; onMove: OnMove 
           />
         ))}
       </View>
-      <FlashList
+      <List
         ref={list}
         data={rows}
         keyExtractor={keyOf}

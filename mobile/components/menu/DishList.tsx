@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Keyboard, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { useReadingOrder } from '@/components/ui/reading-order';
+import { List, type ListRef, type ListRenderItem } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import type { MenuRow } from '@/lib/menu/listing';
 import type { DishActions } from './dish-actions';
@@ -32,10 +31,9 @@ interface DishListProps extends MenuLayout {
 
 export const DishList = memo(function DishList(props: DishListProps): ReactElement {
   const { ref, rows, columns, size, actions, header, empty, onGroupInView } = props;
-  const list = useRef<FlashListRef<MenuRow>>(null);
+  const list = useRef<ListRef<MenuRow>>(null);
   // A short last group cannot reach the top, so after a jump the chosen chip is trusted over the scroll position.
   const jumps = useRef(0);
-  const keepReadingOrder = useReadingOrder(list);
 
   useImperativeHandle(ref, () => ({
     scrollToTop: () => list.current?.scrollToTop({ animated: false }),
@@ -78,7 +76,7 @@ export const DishList = memo(function DishList(props: DishListProps): ReactEleme
   );
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={rows}
       renderItem={renderRow}
@@ -92,7 +90,6 @@ export const DishList = memo(function DishList(props: DishListProps): ReactEleme
       keyboardShouldPersistTaps="handled"
       onScroll={followScroll}
       onScrollBeginDrag={Keyboard.dismiss}
-      onCommitLayoutEffect={keepReadingOrder}
     />
   );
 });

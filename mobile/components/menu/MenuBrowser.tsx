@@ -95,7 +95,7 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
               <AreaNotice area={area} kitchen={kitchen} />
             </View>
           )}
-          <OrdersOnTheirWay className="mt-3" />
+          <OrdersOnTheirWay />
           <OrderAgainCard />
         </View>
       ),

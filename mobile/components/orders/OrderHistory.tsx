@@ -1,15 +1,14 @@
 import type { Order } from '@chicken-mutton/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { List } from '@/components/ui/List';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { useReadingOrder } from '@/components/ui/reading-order';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { errorText } from '@/lib/api/errors';
 import { useOrderHistory } from '@/lib/orders/hooks';
@@ -29,8 +28,6 @@ export function OrderHistory(): ReactElement {
   const reordering = useReorder();
   const pictureOf = useOrderPicture();
   const [billId, setBillId] = useState<string>();
-  const list = useRef<FlashListRef<Order>>(null);
-  const keepReadingOrder = useReadingOrder(list);
   // The tab stays mounted, and orders may have been placed from another device since it was last seen.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
@@ -76,8 +73,7 @@ export function OrderHistory(): ReactElement {
   return (
     <>
       <OfflineBanner message="These are your saved orders. Reconnect to reorder." />
-      <FlashList
-        ref={list}
+      <List
         data={orders}
         keyExtractor={({ id }) => id}
         renderItem={({ item: order }) => (
@@ -95,7 +91,6 @@ export function OrderHistory(): ReactElement {
         onEndReached={() => void loadOlder()}
         maintainVisibleContentPosition={NO_ANCHOR}
         contentContainerStyle={CONTENT_STYLE}
-        onCommitLayoutEffect={keepReadingOrder}
       />
       {billed && (
         <Dialog

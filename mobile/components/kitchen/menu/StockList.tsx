@@ -1,5 +1,4 @@
 import { CATEGORIES, type Category, type Dish, type Menu } from '@chicken-mutton/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -8,7 +7,7 @@ import { CATEGORY_LABELS } from '@/components/menu/labels';
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useReadingOrder } from '@/components/ui/reading-order';
+import { List, type ListRef } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { useOnline } from '@/lib/api/online';
 import { isSearch } from '@/lib/menu/listing';
@@ -29,8 +28,7 @@ export function StockList({ menu }: { menu: Menu }): ReactElement {
   const switches = useMenuSwitches(menu);
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState<Shelf>('all');
-  const list = useRef<FlashListRef<Dish>>(null);
-  const keepReadingOrder = useReadingOrder(list);
+  const list = useRef<ListRef<Dish>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query, shelf]);
 
   const found = isSearch({ query }) ? searchDishes(menu.dishes, query) : menu.dishes;
@@ -79,7 +77,7 @@ export function StockList({ menu }: { menu: Menu }): ReactElement {
           ))}
         </ScrollView>
       </View>
-      <FlashList
+      <List
         ref={list}
         data={found.filter((dish) => isOn(shelf, dish))}
         keyExtractor={({ id }) => id}
@@ -94,7 +92,6 @@ export function StockList({ menu }: { menu: Menu }): ReactElement {
         ListEmptyComponent={empty}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        onCommitLayoutEffect={keepReadingOrder}
       />
     </>
   );

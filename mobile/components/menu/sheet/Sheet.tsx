@@ -24,7 +24,17 @@ function Footer(props: BottomSheetFooterProps): ReactElement {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} accessible={false} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    />
+  );
 }
 
 export interface SheetHandle {
