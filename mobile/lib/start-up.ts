@@ -3,6 +3,7 @@ import { useCart } from '@/store/cart';
 import { useGuestOrders } from '@/store/guest-orders';
 import { usePreferences } from '@/store/preferences';
 import { useAccount, useStartUp } from '@/store/session';
+import { restoreClock } from './api/clock';
 import { restoreQueries } from './query-client';
 
 let restoring: Promise<void> | undefined;
@@ -10,7 +11,7 @@ let restoring: Promise<void> | undefined;
 async function restore(): Promise<void> {
   try {
     await Promise.all([useAccount, useAreaStore, useCart, useGuestOrders, usePreferences].map((store) => store.load()));
-    await restoreQueries();
+    await Promise.all([restoreClock(), restoreQueries()]);
     useStartUp.setState({ done: true, error: undefined });
   } catch (error) {
     restoring = undefined;

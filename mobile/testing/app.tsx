@@ -4,6 +4,7 @@ import path from 'node:path';
 import { phone } from './phone';
 import type { ScriptedSocket } from './scripted-socket';
 import type { TestServer } from './server';
+import { stopTimers } from './timers';
 
 export interface LaunchOptions {
   /** The route to open, as from a link. */
@@ -33,6 +34,7 @@ export function appModule<Module = any>(name: string): Module {
 export async function closeApp() {
   phone.killApp();
   await cleanupAsync();
+  stopTimers();
 }
 
 /** Starts the app's code with no screens, as the system does for a background task. */

@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { AppState, BackHandler, Linking } from 'react-native';
 import { closeApp } from './app';
 import { phone } from './phone';
+import { stopTimers, trackTimers } from './timers';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -34,6 +35,9 @@ Linking.addEventListener = (event, listener) => phone.listen(event, listener) as
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 configure({ asyncUtilTimeout: 20_000 });
+
+trackTimers();
+afterAll(stopTimers);
 
 afterEach(async () => {
   await closeApp();
