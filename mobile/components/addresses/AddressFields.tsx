@@ -50,10 +50,12 @@ export function AddressFields(): ReactElement {
   const centre = area && area.lat !== null && area.lng !== null ? { lat: area.lat, lng: area.lng } : null;
 
   /** A pin left over from another PIN code would send the rider to the old door. */
-  function dropOldPin(typed: string): void {
+  function leaveOldPlace(typed: string): void {
     if (pincodeIn(typed) === pincode) return;
     setValue('pin', null);
-    clearErrors('pin');
+    setValue('city', '');
+    setValue('state', '');
+    clearErrors(['pin', 'city', 'state']);
   }
 
   return (
@@ -94,7 +96,7 @@ export function AddressFields(): ReactElement {
         autoComplete="postal-code"
         hint={lookUpHint(lookUp)}
         trailing={lookUp.isLoading ? <Spinner /> : area?.served ? <Icon icon={CircleCheck} color="success" /> : null}
-        onChangeText={dropOldPin}
+        onChangeText={leaveOldPlace}
       />
       {lookUpFailed && (
         <View className="flex-row gap-3">

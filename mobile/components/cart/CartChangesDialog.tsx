@@ -1,7 +1,7 @@
 import { formatRupees, subtotalOf, type DroppedLine, type MatchedLines } from '@chicken-mutton/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PORTION_LABELS } from '@/components/orders/labels';
+import { portionOfDish } from '@/components/orders/labels';
 import { Badge } from '@/components/ui/Badge';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Text } from '@/components/ui/Text';
@@ -26,9 +26,11 @@ function ChangeList({ title, tone, changes }: ChangeListProps): ReactElement | n
         {title}
       </Text>
       <View role="list" aria-label={title} className="gap-2">
-        {changes.map(({ name, portion, label }, index) => (
+        {changes.map(({ label, ...line }, index) => (
           <View key={index} role="listitem" className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-            <Text weight="semibold" className="shrink">{`${name} (${PORTION_LABELS[portion]})`}</Text>
+            <Text weight="semibold" className="shrink">
+              {portionOfDish(line)}
+            </Text>
             <Badge label={label} tone={tone} />
           </View>
         ))}

@@ -9,10 +9,9 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DishPicture } from '@/components/menu/DishPicture';
-import { PORTION_LABELS } from '@/components/orders/labels';
+import { PORTION_LABELS, portionOfDish } from '@/components/orders/labels';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { classes } from '@/components/ui/classes';
 import { NonVegMark } from '@/components/ui/NonVegMark';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
@@ -33,7 +32,7 @@ export function CartLineRow({ line, dishes, readOnly }: CartLineRowProps): React
   const dropped = changes?.dropped[0];
   const repriced = changes?.repriced[0];
   const dish = dishes.find(({ id }) => id === (changes?.lines[0]?.dishId ?? dishId));
-  const fullName = `${name} (${PORTION_LABELS[portion]})`;
+  const fullName = portionOfDish(line);
 
   function changeQty(next: number): void {
     if (next > MAX_LINE_QTY) showToast(CART_LIMIT_MESSAGES.line_full);
@@ -42,10 +41,7 @@ export function CartLineRow({ line, dishes, readOnly }: CartLineRowProps): React
 
   return (
     <View role="listitem" aria-label={fullName} className="flex-row gap-3 border-b border-line p-4">
-      <DishPicture
-        dish={dish ?? line}
-        className={classes('h-[72px] w-[72px] rounded-control', dropped ? 'opacity-40' : 'opacity-100')}
-      />
+      <DishPicture dish={dish ?? line} className="h-[72px] w-[72px] rounded-control" />
       <View className="flex-1 gap-1">
         <View className="flex-row gap-2">
           <View className="pt-[3px]">
@@ -55,19 +51,17 @@ export function CartLineRow({ line, dishes, readOnly }: CartLineRowProps): React
             {name}
           </Text>
         </View>
+        <Text variant="caption" color="muted">
+          {`${PORTION_LABELS[portion]} · ${formatRupees(unitPricePaise)} each`}
+        </Text>
         {dropped && <Badge label={DROPPED_LABELS[dropped.reason]} tone="danger" className="self-start" />}
         {repriced && (
           <Badge label={`Now ${formatRupees(repriced.nowPaise)} each`} tone="warning" className="self-start" />
         )}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <View>
-            <Text variant="caption" color="muted">
-              {qty > 1 ? `${PORTION_LABELS[portion]} · ${formatRupees(unitPricePaise)}` : PORTION_LABELS[portion]}
-            </Text>
-            <Text variant="strong" color={dropped ? 'muted' : 'ink'}>
-              {formatRupees(qty * unitPricePaise)}
-            </Text>
-          </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <Text variant="strong" color={dropped ? 'muted' : 'ink'}>
+            {formatRupees(qty * unitPricePaise)}
+          </Text>
           {dropped ? (
             <Button
               compact
@@ -78,7 +72,7 @@ export function CartLineRow({ line, dishes, readOnly }: CartLineRowProps): React
               onPress={() => setCartQty(line, 0)}
             />
           ) : (
-            <Stepper name={fullName} value={qty} disabled={readOnly} onChange={changeQty} />
+            <Stepper className="ml-auto" name={fullName} value={qty} disabled={readOnly} onChange={changeQty} />
           )}
         </View>
       </View>

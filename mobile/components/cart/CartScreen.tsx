@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BillSummary } from '@/components/orders/BillSummary';
+import { itemsText } from '@/components/orders/labels';
 import { ReorderNotice } from '@/components/orders/ReorderNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -20,6 +21,7 @@ import { useOrderUnderWay } from '@/store/placement';
 import { CartLineRow } from './CartLineRow';
 import { EmptyCart } from './EmptyCart';
 import { ObstacleNotice } from './ObstacleNotice';
+import { SignInLink } from './SignInLink';
 
 const openCheckout = (): void => router.navigate('/checkout');
 
@@ -63,8 +65,9 @@ export function CartScreen(): ReactElement {
   return (
     <Screen
       title="Cart"
-      subtitle={count > 0 ? `${count} ${count === 1 ? 'item' : 'items'}${place}` : undefined}
+      subtitle={count > 0 ? itemsText(lines) + place : undefined}
       back
+      actions={<SignInLink />}
       banner={<OfflineBanner message="You can change your cart once you are back online." />}
       footer={<CartFooter {...review} />}
     >

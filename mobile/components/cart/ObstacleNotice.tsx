@@ -2,7 +2,7 @@ import { billFor, formatRupees, type Coverage } from '@chicken-mutton/core';
 import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { PORTION_LABELS } from '@/components/orders/labels';
+import { portionOfDish } from '@/components/orders/labels';
 import { Banner } from '@/components/ui/Banner';
 import type { Obstacle } from '@/lib/cart/review';
 import { setArea } from '@/store/area';
@@ -61,7 +61,7 @@ export function ObstacleNotice({ obstacle, area, elsewhere }: ObstacleNoticeProp
         return {
           tone: 'danger',
           title: one
-            ? `${first.name} (${PORTION_LABELS[first.portion]}) is ${first.reason === 'sold_out' ? 'sold out' : 'off the menu'}`
+            ? `${portionOfDish(first)} is ${first.reason === 'sold_out' ? 'sold out' : 'off the menu'}`
             : `${others.length + 1} items are no longer available`,
           action: {
             label: one ? 'Remove it' : 'Remove them',

@@ -2,8 +2,9 @@ import { FIELDS, formatRupees, type Bill, type CartLine, type PaymentMethod } fr
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { ObstacleNotice } from '@/components/cart/ObstacleNotice';
+import { SignInLink } from '@/components/cart/SignInLink';
 import { BillSummary } from '@/components/orders/BillSummary';
-import { PAYMENT_METHOD_LABELS } from '@/components/orders/labels';
+import { itemsText, PAYMENT_METHOD_LABELS } from '@/components/orders/labels';
 import { OrderLines } from '@/components/orders/OrderLines';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
@@ -14,7 +15,7 @@ import { pincodeIn } from '@/lib/addresses/form';
 import { deliveryAddress, useAddresses } from '@/lib/addresses/hooks';
 import { useOnline } from '@/lib/api/online';
 import { useCartReview } from '@/lib/cart/hooks';
-import { orderRequestOf, startingValues, type CheckoutValues } from '@/lib/checkout/form';
+import { orderRequestOf, startingValues, valuesToKeep, type CheckoutValues } from '@/lib/checkout/form';
 import { placeOrder } from '@/lib/checkout/place-order';
 import { useRefusal } from '@/lib/checkout/refusals';
 import { useConfig } from '@/lib/config';
@@ -48,9 +49,9 @@ export function CheckoutForm(): ReactElement {
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => useCheckoutChoices.setState({ typed: { ...values } }),
+        callback: ({ values }) => useCheckoutChoices.setState({ typed: valuesToKeep(values, user) }),
       }),
-    [form],
+    [form, user],
   );
 
   const addresses = useAddresses();
@@ -95,7 +96,8 @@ export function CheckoutForm(): ReactElement {
   return (
     <Screen
       title="Checkout"
-      subtitle={PAYMENT_METHOD_LABELS[paymentMethod]}
+      subtitle={`${itemsText(lines)} · ${PAYMENT_METHOD_LABELS[paymentMethod]}`}
+      actions={<SignInLink />}
       back="/cart"
       banner={<OfflineBanner message="You can place your order once you are back online." />}
       footer={

@@ -1,4 +1,4 @@
-import type { Order, PaymentMethod, PortionName } from '@chicken-mutton/core';
+import { itemCount, type CartLine, type Order, type PaymentMethod, type PortionName } from '@chicken-mutton/core';
 
 export const PORTION_LABELS: Record<PortionName, string> = { half: 'Half', full: 'Full' };
 
@@ -21,6 +21,12 @@ export function paymentLine({ paymentMethod, paymentStatus, refundedAt }: Order)
     cod_collected: 'Paid',
   }[paymentStatus];
   return `${PAYMENT_METHOD_LABELS[paymentMethod]} · ${state}`;
+}
+
+/** "1 item" or "3 items". */
+export function itemsText(lines: readonly CartLine[]): string {
+  const count = itemCount(lines);
+  return `${count} ${count === 1 ? 'item' : 'items'}`;
 }
 
 /** "Butter Chicken (Half)" */

@@ -72,6 +72,7 @@ export function MethodDetails({ method }: { method: PaymentMethod }): ReactEleme
       name="upiId"
       rule={SAMPLE_RULES.upiId}
       label="UPI ID"
+      hint="A real payment would now ask for approval in your UPI app."
       icon={AtSign}
       inputMode="email"
       autoCapitalize="none"

@@ -20,6 +20,11 @@ export function startingValues(
   return movedOn ? { ...values, pincode: areaPincode, pin: null } : values;
 }
 
+/** The profile's own number is left out, so that a later change to it shows here too. */
+export function valuesToKeep(values: CheckoutValues, user: User | null): CheckoutValues {
+  return { ...values, contactPhone: values.contactPhone === user?.phone ? '' : values.contactPhone };
+}
+
 /** An account that signs in by e-mail has no number of its own for the rider to call. */
 export function needsContactPhone(user: User): boolean {
   return !user.authSubject.startsWith('phone:');

@@ -1,6 +1,8 @@
 import { isSameLine, setLineQty, type Cart, type Order } from '@chicken-mutton/core';
 import { router } from 'expo-router';
 import { resetTo } from '@/lib/navigation';
+import { paymentGateway } from '@/lib/payments/gateway';
+import { openTracking } from '@/lib/tracking/open';
 import { useCart } from '@/store/cart';
 import { useCheckoutChoices } from '@/store/checkout';
 import { usePlacement, useProgress, type Setback } from '@/store/placement';
@@ -9,7 +11,7 @@ import { showToast } from '@/store/toast';
 /** Opens tracking with only Home behind it. */
 export function showTracking(orderId: string): void {
   resetTo('/home');
-  router.push({ pathname: '/track', params: { id: orderId } });
+  openTracking(orderId);
 }
 
 /** Takes out what was ordered. Anything added while the order was in doubt stays. */
@@ -25,8 +27,8 @@ export async function takeFromCart({ lines }: Order): Promise<void> {
   ]);
 }
 
-function setbackOf({ paymentStatus, cancelReason, events }: Order): Setback {
-  const money = paymentStatus === 'refunded' ? 'Your payment is being refunded' : 'Nothing was charged';
+function setbackOf({ paymentStatus, cancelReason, events }: Order, mayHavePaid: boolean): Setback {
+  const money = mayHavePaid || paymentStatus === 'refunded' ? 'Anything you paid is refunded' : 'Nothing was charged';
   const after = `${money}, and your cart is as you left it.`;
   return events.at(-1)?.actorId === 'system'
     ? { tone: 'danger', title: 'Payment failed', message: [cancelReason, after].filter(Boolean).join(' ') }
@@ -35,13 +37,17 @@ function setbackOf({ paymentStatus, cancelReason, events }: Order): Setback {
 
 /** Acts on the end of this device's unpaid order, wherever in the app the customer is by then. */
 export async function concludePayment(order: Order, pathname: string): Promise<void> {
-  if (usePlacement.getState().unpaid?.orderId !== order.id) return;
+  const { unpaid } = usePlacement.getState();
+  if (unpaid?.orderId !== order.id) return;
+  const { orderId, openedPayment } = unpaid;
   const wasPaying = useProgress.getState().payingFor === order.id;
   const reachedKitchen = order.sentToKitchenAt !== null;
-  useProgress.setState({ payingFor: null, setback: reachedKitchen ? null : setbackOf(order) });
+  useProgress.setState({ payingFor: null, setback: reachedKitchen ? null : setbackOf(order, Boolean(openedPayment)) });
 
   if (!reachedKitchen) {
-    if (wasPaying && pathname !== '/checkout') router.replace('/checkout');
+    // A capture that the server has not heard of is refunded once it asks the provider.
+    if (openedPayment) paymentGateway.confirm({ orderId, providerOrderId: openedPayment }).catch(() => undefined);
+    if (wasPaying && pathname === '/track') router.replace('/checkout');
   } else if (pathname === '/checkout' || pathname === '/cart') showTracking(order.id);
   else if (pathname !== '/track') showToast('Payment received. Your order has gone to the kitchen.');
 
