@@ -12,7 +12,7 @@ const COLLECTED = {
     'To sign you in and to reach you about an order. The kitchen sees your name and phone, and so does your rider during the delivery.',
   'Addresses, map pins and notes': 'To cook your order as you asked and bring it to your door.',
   'Your location':
-    'Sent once to find your area, if you allow it, and not stored. Typing a PIN code works just as well.',
+    'Sent once to find your area, if you allow it. It is stored only if you make it an address’s map pin. Typing a PIN code works just as well.',
   'Orders and payments':
     'Dishes, amounts, times, the payment method and the provider’s reference are kept for tax records and refunds. Card numbers never reach us.',
   'Deleting it': `“Delete my data” in Profile removes your account and addresses, and takes your details off your orders. A guest’s details go after ${GUEST_DATA_LIFETIME_MS / DAY_MS} days in any case.`,

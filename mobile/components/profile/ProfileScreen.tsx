@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -20,6 +20,8 @@ export function ProfileScreen(): ReactElement {
   const { user } = useSession();
   const [asking, setAsking] = useState<'sign-out' | 'delete' | null>(null);
   const stopAsking = (): void => setAsking(null);
+  // A late answer to an order opens its tracking, which a dialog left open here would cover.
+  if (!useIsFocused() && asking) stopAsking();
 
   return (
     <Screen

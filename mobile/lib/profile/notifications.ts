@@ -7,6 +7,8 @@ interface NotificationSwitch {
   on: boolean;
   /** Wanted here, but refused in the system's settings. */
   blocked: boolean;
+  /** Wanted here, and the system has yet to ask. It starts out this way. */
+  unasked: boolean;
   change: (on: boolean) => void;
 }
 
@@ -20,6 +22,7 @@ export function useNotificationSwitch(): NotificationSwitch {
   return {
     on,
     blocked: on && permission.data === 'refused',
+    unasked: on && permission.data === 'unasked',
     change(wanted) {
       setNotifications(wanted);
       if (wanted) pushNotifier.register().then(readAgain, readAgain);
