@@ -57,6 +57,17 @@ test('scenario 11: a silent line shows "Reconnecting…" within 15 s, then holds
   expect(line.liveSubscriptions()).toBe(1);
 });
 
+test('where no socket gets through, the order is still fetched every 30 s', async ({ page, server }) => {
+  await page.clock.install();
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  const { takeTo } = await puneCrew(server);
+  const { order } = await openTracking(page, server);
+  await expect(reconnecting(page)).toBeVisible();
+  await takeTo(order.id, 'accepted');
+  await page.clock.fastForward(30_000);
+  await expectReached(page, 'Accepted');
+});
+
 test.describe('with the app kept for offline use', () => {
   test.use({ serviceWorkers: 'allow' });
 
