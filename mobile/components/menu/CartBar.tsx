@@ -1,8 +1,9 @@
-import { formatRupees, itemCount, type Coverage, type Menu } from '@chicken-mutton/core';
+import { formatRupees, type Coverage, type Menu } from '@chicken-mutton/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { itemsText } from '@/components/orders/labels';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -34,9 +35,8 @@ function remarkOn({ obstacle, bill }: CartReview): string {
 
 export const CartBar = memo(function CartBar({ area, menu }: { area: Coverage; menu?: Menu }): ReactElement | null {
   const cart = useCart();
-  const count = itemCount(cart.lines);
-  if (count === 0) return null;
-  const items = `${count} ${count === 1 ? 'item' : 'items'}`;
+  if (cart.lines.length === 0) return null;
+  const items = itemsText(cart.lines);
   const review = reviewCart(cart, area, menu);
   const total = formatRupees(review.bill.subtotalPaise);
   const remark = remarkOn(review);

@@ -1,11 +1,10 @@
 import { memo, useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Keyboard, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { List, type ListRef, type ListRenderItem } from '@/components/ui/List';
-import { Text } from '@/components/ui/Text';
 import type { MenuRow } from '@/lib/menu/listing';
 import type { DishActions } from './dish-actions';
 import { DishCard } from './DishCard';
-import { countDishes } from './labels';
+import { GroupHeading } from './GroupHeading';
 import type { MenuLayout } from './layout';
 
 // The last dish can be scrolled clear of the cart bar.
@@ -34,9 +33,13 @@ export const DishList = memo(function DishList(props: DishListProps): ReactEleme
   const list = useRef<ListRef<MenuRow>>(null);
   // A short last group cannot reach the top, so after a jump the chosen chip is trusted over the scroll position.
   const jumps = useRef(0);
+  const scrolled = useRef(false);
 
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => list.current?.scrollToTop({ animated: false }),
+    scrollToTop() {
+      // Scrolling makes a browser lay the page out, even when there is nowhere to go.
+      if (scrolled.current) list.current?.scrollToTop({ animated: false });
+    },
     async jumpTo(group) {
       jumps.current += 1;
       await list.current?.scrollToIndex({ index: rows.findIndex((row) => row.group === group), animated: false });
@@ -45,9 +48,10 @@ export const DishList = memo(function DishList(props: DishListProps): ReactEleme
   }));
 
   function followScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (jumps.current > 0 || !list.current || rows.length === 0) return;
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const atEnd = contentOffset.y > 0 && contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+    scrolled.current = contentOffset.y > 0;
+    if (jumps.current > 0 || !list.current || rows.length === 0) return;
+    const atEnd = scrolled.current && contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
     const first = Math.max(0, list.current.getFirstVisibleIndex());
     // The first visible row may be all but gone, so the one after it speaks for the screen.
     onGroupInView((atEnd ? rows.at(-1) : (rows[first + 1] ?? rows[first]))?.group ?? null);
@@ -56,14 +60,7 @@ export const DishList = memo(function DishList(props: DishListProps): ReactEleme
   const renderRow = useCallback<ListRenderItem<MenuRow>>(
     ({ item: row }) =>
       row.kind === 'heading' ? (
-        <View className="flex-row items-baseline gap-2 px-gutter pb-2 pt-3">
-          <Text variant="title" level={2} className="shrink">
-            {row.group}
-          </Text>
-          <Text variant="label" weight="medium" color="muted">
-            {countDishes(row.count)}
-          </Text>
-        </View>
+        <GroupHeading title={row.group} count={row.count} />
       ) : (
         <View className="flex-row gap-3 px-gutter pb-3">
           {row.dishes.map((dish, column) => (

@@ -9,6 +9,8 @@ import { CATEGORY_ICONS } from './labels';
 
 // A blur has no detail, and browsers decode it in script at 32 × 32 unless told otherwise.
 const BLUR_SIZE = { width: 8, height: 6 };
+// A picture that has loaded once comes back from memory sooner than its blur could be drawn.
+const loaded = new Set<string>();
 const GREYED: ViewStyle = { opacity: 0.5, filter: 'grayscale(1)' };
 
 interface DishPictureProps {
@@ -31,7 +33,8 @@ export function DishPicture({ dish, className, large = false }: DishPictureProps
       {thumbnailUrl ? (
         <Image
           source={serverUrl(thumbnailUrl)}
-          placeholder={blurhash ? { blurhash, ...BLUR_SIZE } : undefined}
+          placeholder={blurhash && !loaded.has(thumbnailUrl) ? { blurhash, ...BLUR_SIZE } : undefined}
+          onLoad={() => loaded.add(thumbnailUrl)}
           placeholderContentFit="cover"
           recyclingKey={thumbnailUrl}
           cachePolicy="memory-disk"

@@ -11,6 +11,7 @@ import { useOfflinePictures } from '@/lib/menu/offline-pictures';
 import { AreaNotice } from './AreaNotice';
 import { useAddDish } from './dish-actions';
 import { DishList, type DishListHandle } from './DishList';
+import { GroupHeading } from './GroupHeading';
 import { CATEGORY_ICONS, CATEGORY_LABELS } from './labels';
 import type { MenuLayout } from './layout';
 import { MenuChips } from './MenuChips';
@@ -52,7 +53,7 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
   const searching = isSearch(view);
   const groups = useMemo(() => {
     const shown = dishesIn(dishes, view);
-    return isSearch(view) ? [{ title: 'Results', dishes: shown }] : groupDishes(shown);
+    return isSearch(view) ? [{ title: null, dishes: shown }] : groupDishes(shown);
   }, [dishes, view]);
   const rows = useMemo(() => rowsOf(groups, columns), [groups, columns]);
   const titles = useMemo(() => (groups.length > 1 ? groups.flatMap(({ title }) => title ?? []) : []), [groups]);
@@ -86,21 +87,22 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
 
   const hasChips = offered.length + titles.length > 0;
   const hasHeadings = rows[0]?.kind === 'heading';
-  const header = useMemo(
-    () =>
-      searching ? null : (
-        <View className={classes('px-gutter', !hasHeadings && 'pb-3')}>
-          {!area.served && (
-            <View className="mt-3">
-              <AreaNotice area={area} kitchen={kitchen} />
-            </View>
-          )}
-          <OrdersOnTheirWay />
-          <OrderAgainCard />
-        </View>
-      ),
-    [searching, area, kitchen, hasHeadings],
+  const notices = useMemo(
+    () => (
+      <View className={classes('px-gutter', !hasHeadings && 'pb-3')}>
+        {!area.served && (
+          <View className="mt-3">
+            <AreaNotice area={area} kitchen={kitchen} />
+          </View>
+        )}
+        <OrdersOnTheirWay />
+        <OrderAgainCard />
+      </View>
+    ),
+    [area, kitchen, hasHeadings],
   );
+  const found = groups[0]?.dishes.length ?? 0;
+  const resultCount = <View aria-live="polite">{found > 0 && <GroupHeading title="Results" count={found} />}</View>;
 
   return (
     <>
@@ -131,7 +133,7 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
         columns={columns}
         size={size}
         actions={actions}
-        header={header}
+        header={searching ? resultCount : notices}
         empty={rows.length > 0 ? null : <NoDishes dishes={dishes} view={view} onChange={change} />}
         onGroupInView={setGroupInView}
       />

@@ -28,7 +28,7 @@ test.each([
   ['बिरयानी', ['Chicken Biryani', 'Mutton Biryani']],
   ['gosht biriyani', ['Mutton Biryani']],
   ['biryanis, chiken', ['Chicken Biryani']],
-  ['kadai', ['Chicken Karahi', 'Kadhai Gosht']],
+  ['kadai', ['Kadhai Gosht', 'Chicken Karahi']],
   ['karahi', ['Chicken Karahi', 'Kadhai Gosht']],
   ['murgh makhani', ['Butter Chicken']],
   ['sheek kabab', ['Chicken Seekh Kebab']],

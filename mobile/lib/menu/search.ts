@@ -51,8 +51,8 @@ function buildIndex(dishes: readonly Dish[]): Term[] {
 
 const indexes = new WeakMap<readonly Dish[], Term[]>();
 
-/** Built once for each version of a menu. Calling it ahead keeps that work off the first keystroke. */
-export function searchIndexOf(dishes: readonly Dish[]): Term[] {
+/** Built once for each version of a menu. */
+function searchIndexOf(dishes: readonly Dish[]): Term[] {
   const index = indexes.get(dishes) ?? buildIndex(dishes);
   indexes.set(dishes, index);
   return index;

@@ -1,5 +1,7 @@
 import { addToCart, CART_LIMIT_MESSAGES, formatRupees, lineFor, MAX_LINE_QTY } from '@chicken-mutton/core';
 import type { Dish, Portion } from '@chicken-mutton/core';
+// Modules otherwise run on first use. This has the libraries start up when loaded ahead, not on the first tap.
+import '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -55,7 +57,7 @@ export function DishSheet({ dish, onClosed }: { dish: Dish; onClosed: () => void
   );
 
   return (
-    <Sheet ref={sheet} label={dish.name} footer={footer} onClosed={onClosed}>
+    <Sheet ref={sheet} footer={footer} onClosed={onClosed}>
       <DishDetails dish={dish} onClose={() => sheet.current?.close()}>
         <PortionChoice portions={dish.portions} chosen={portion.name} onChoose={setChosen} lines={lines} />
       </DishDetails>

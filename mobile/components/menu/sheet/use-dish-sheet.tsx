@@ -1,26 +1,19 @@
 import type { Dish } from '@chicken-mutton/core';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Spinner } from '@/components/ui/Spinner';
-import { shadows } from '@/constants/theme';
 import { errorText, Unreachable } from '@/lib/api/errors';
 import { showToast } from '@/store/toast';
 import type { DishSheet } from './DishSheet';
+import { SheetFrame } from './SheetFrame';
 
 // The sheet's animation and gesture libraries are the heaviest code in the app, so the menu is drawn without them.
 const loadSheet = async (): Promise<typeof DishSheet> => (await import('./DishSheet')).DishSheet;
 const LOAD_AHEAD_MS = 1_500;
 
 const WAITING = (
-  <View className="absolute inset-0 z-10 items-center justify-center" style={{ pointerEvents: 'none' }}>
-    <View
-      role="progressbar"
-      aria-label="Opening the dish"
-      className="rounded-full bg-white p-4"
-      style={shadows.floating}
-    >
-      <Spinner color="brand" />
-    </View>
+  <View role="progressbar" aria-label="Opening the dish" className="flex-1 items-center justify-center">
+    <Spinner color="white" />
   </View>
 );
 
@@ -29,6 +22,8 @@ export function useDishSheet(dishes: Dish[]): { open: (dish: Dish) => void; shee
   const [opened, setOpened] = useState<Dish>();
   const [Sheet, setSheet] = useState<typeof DishSheet>();
   const isOpen = opened !== undefined;
+  // The screen dims in the next frame, and the sheet follows.
+  const isDimmed = useDeferredValue(isOpen);
 
   useEffect(() => {
     if (Sheet) return;
@@ -55,5 +50,10 @@ export function useDishSheet(dishes: Dish[]): { open: (dish: Dish) => void; shee
   if (!opened) return { open, sheet: null };
   // A dish taken off the menu while it is open reads as sold out.
   const dish = dishes.find(({ id }) => id === opened.id) ?? { ...opened, available: false };
-  return { open, sheet: Sheet ? <Sheet key={dish.id} dish={dish} onClosed={close} /> : WAITING };
+  const sheet = (
+    <SheetFrame label={dish.name} onClose={close}>
+      {Sheet ? isDimmed && <Sheet key={dish.id} dish={dish} onClosed={close} /> : WAITING}
+    </SheetFrame>
+  );
+  return { open, sheet };
 }
