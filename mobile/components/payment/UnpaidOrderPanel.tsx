@@ -1,7 +1,7 @@
 import { formatRupees, type Order } from '@chicken-mutton/core';
 import { useMutation } from '@tanstack/react-query';
 import Timer from 'lucide-react-native/icons/timer';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,8 +14,7 @@ import { useOnline } from '@/lib/api/online';
 import { moveOrder } from '@/lib/orders/api';
 import { rememberOrder } from '@/lib/orders/cache';
 import { showPaymentSheet, useProgress } from '@/store/placement';
-
-const PaymentSheet = lazy(async () => ({ default: (await import('./PaymentSheet')).PaymentSheet }));
+import { PaymentSheet } from './PaymentSheet';
 
 function timeLeftText(ms: number): string {
   if (ms <= 0) return 'The time to pay has run out';
@@ -75,11 +74,7 @@ function Unpaid({ order, payBy }: { order: Order; payBy: string }): ReactElement
       />
       <Button label="Cancel order" variant="secondary" disabled={!online} onPress={() => setCancelling(true)} />
       {cancelling && <CancelDialog orderId={order.id} onClose={() => setCancelling(false)} />}
-      {paying && (
-        <Suspense>
-          <PaymentSheet order={order} timeLeft={timeLeft} onClose={() => showPaymentSheet(null)} />
-        </Suspense>
-      )}
+      {paying && <PaymentSheet order={order} timeLeft={timeLeft} onClose={() => showPaymentSheet(null)} />}
     </Card>
   );
 }
