@@ -1,4 +1,3 @@
-import type { Order } from '@chicken-mutton/core';
 import { router, useFocusEffect } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback, useState, type ReactElement } from 'react';
