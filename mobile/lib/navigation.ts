@@ -1,5 +1,6 @@
 import type { Role } from '@chicken-mutton/core';
 import { router, type Href } from 'expo-router';
+import { rewindBrowserHistory } from './device/browser-history';
 
 export const HOME_OF: Record<Role, Href> = { customer: '/home', kitchen: '/kitchen', rider: '/rider' };
 
@@ -9,8 +10,14 @@ export function goBack(fallback: Href): void {
   else router.replace(fallback);
 }
 
-/** Makes `href` the only screen in the history, so that back leaves the app. */
+/** Makes `href` the only screen in the stack. */
 export function resetTo(href: Href): void {
   if (router.canDismiss()) router.dismissAll();
   router.replace(href);
+}
+
+/** As `resetTo`, and from any tab back then leaves the app. For when the person using it changes. */
+export async function startAfreshAt(href: Href): Promise<void> {
+  await rewindBrowserHistory();
+  resetTo(href);
 }

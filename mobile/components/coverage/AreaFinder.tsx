@@ -24,17 +24,24 @@ async function lookUp(where: string | typeof HERE): Promise<Coverage> {
 
 interface AreaFinderProps {
   onChosen: (area: Coverage) => void;
-  /** Called as each look-up starts. */
-  onSearch?: () => void;
+  /** Called with each answer, before it is chosen. */
+  onFound?: (area: Coverage) => void;
 }
 
 /** Finds the customer's area from their position or a PIN code, and says whether it is served. */
-export function AreaFinder({ onChosen, onSearch }: AreaFinderProps): ReactElement {
+export function AreaFinder({ onChosen, onFound }: AreaFinderProps): ReactElement {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
   const input = useRef<TextInput>(null);
   const samples = useConfig().data?.demo?.pincodes;
-  const search = useMutation({ mutationFn: lookUp, onMutate: onSearch });
+  const search = useMutation({
+    mutationFn: lookUp,
+    onSuccess(found) {
+      // The keypad would cover the answer, and on iOS it has no key that closes it.
+      if (Keyboard.isVisible()) Keyboard.dismiss();
+      onFound?.(found);
+    },
+  });
   const coverage = search.data;
   const locating = search.isPending && search.variables === HERE;
   const noPosition = search.error instanceof DeviceProblem;
@@ -55,7 +62,6 @@ export function AreaFinder({ onChosen, onSearch }: AreaFinderProps): ReactElemen
   }
 
   function choose(area: Coverage): void {
-    Keyboard.dismiss();
     if (area.browseKitchenId) onChosen(area);
   }
 

@@ -1,5 +1,6 @@
-import { Redirect, router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { Coverage } from '@chicken-mutton/core';
+import { Redirect, router, useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { fetchLaterScreens } from '@/components/shell/Later';
 import { StartingScreen } from '@/components/shell/StartingScreen';
@@ -17,6 +18,18 @@ export function SplashScreen(): ReactElement {
   const { status, user } = useSession();
   const area = useArea();
   const startUpFailed = useStartUp((state) => Boolean(state.error));
+  const focused = useIsFocused();
+  const servedArea = useRef<Coverage>(null);
+
+  function note(found: Coverage): void {
+    servedArea.current = found.served ? found : null;
+    void fetchLaterScreens();
+  }
+
+  // Someone who finds their area and then signs in is not asked for it again.
+  useEffect(() => {
+    if (!focused && servedArea.current) setArea(servedArea.current);
+  }, [focused]);
 
   if (startUpFailed) return <StartingScreen />;
   if (user || (status === 'guest' && area)) return <Redirect href={HOME_OF[user?.role ?? 'customer']} />;
@@ -26,7 +39,7 @@ export function SplashScreen(): ReactElement {
         title="Where should we deliver?"
         detail="Biryani, karahi, kebabs and more, tracked live from our kitchen to your door."
       />
-      <AreaFinder onSearch={() => void fetchLaterScreens()} onChosen={setArea} />
+      <AreaFinder onFound={note} onChosen={setArea} />
       <View className="mt-auto flex-row flex-wrap items-center justify-center">
         <Text color="muted">Ordered before, or work with us?</Text>
         <Button label="Sign in" variant="link" onPress={() => router.push('/sign-in')} />

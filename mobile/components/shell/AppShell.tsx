@@ -11,7 +11,7 @@ import { useAreaRefresh } from '@/lib/coverage/hooks';
 import { useFontsReady } from '@/lib/device/fonts';
 import { keepAppForOffline } from '@/lib/device/offline-shell';
 import { useForgetting } from '@/lib/forget-device';
-import { resetTo } from '@/lib/navigation';
+import { startAfreshAt } from '@/lib/navigation';
 import { queryClient } from '@/lib/query-client';
 import { restoreDevice } from '@/lib/start-up';
 import { useArea } from '@/store/area';
@@ -39,7 +39,7 @@ export function AppShell(): ReactElement | null {
 
   const fontsReady = useFontsReady();
   useEffect(() => watchServer(), []);
-  useEffect(() => useForgetting.subscribe(() => resetTo('/')), []);
+  useEffect(() => useForgetting.subscribe(() => void startAfreshAt('/')), []);
   useEffect(() => {
     // A failure is shown by the screens, from the start-up state.
     restoreDevice().then(checkSession, () => undefined);

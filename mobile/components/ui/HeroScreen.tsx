@@ -26,7 +26,7 @@ export function HeroScreen({ title, pageTitle, onBack, children }: HeroScreenPro
         <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerClassName="grow sm:py-8">
           <View className="w-full grow self-center sm:max-w-[460px] sm:justify-center">
             <View className="items-center gap-1.5 px-6 pb-7 pt-8">
-              <View className="mb-2 overflow-hidden rounded-sheet border-[3px] border-white">
+              <View className="mb-2 overflow-hidden rounded-sheet border-[3px] border-white web:[@media(max-height:640px)]:hidden">
                 <Logo size={72} />
               </View>
               <Text variant="display" level={1} color="white" className="text-center">

@@ -1,7 +1,7 @@
 import type { SignedIn, User } from '@chicken-mutton/core';
 import { api } from '@/lib/api/client';
 import { forgetDevice } from '@/lib/forget-device';
-import { HOME_OF, resetTo } from '@/lib/navigation';
+import { HOME_OF, startAfreshAt } from '@/lib/navigation';
 import { queryClient } from '@/lib/query-client';
 import { accountToken, updateUser, useAccount } from '@/store/session';
 
@@ -10,7 +10,7 @@ export async function beginSession(account: SignedIn): Promise<void> {
   queryClient.removeQueries({ predicate: (query) => !query.meta?.public });
   // If the token cannot be stored, the store says so and the session lasts until the app closes.
   await useAccount.save({ account }).catch(() => undefined);
-  resetTo(HOME_OF[account.user.role]);
+  await startAfreshAt(HOME_OF[account.user.role]);
 }
 
 /** Works offline too: the device forgets first, and the server is told if it can be reached. */
