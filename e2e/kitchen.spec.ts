@@ -32,7 +32,7 @@ test('a ticket shows the whole order and goes from placed to ready', async ({ pa
   const lines = ['half', 'full'].map((portion) => ({ dishId: kebab.id, portion, qty: 2 }));
   const { order, customer } = await placeOrder(server, { lines, note });
   const inLane = (name) => page.getByRole('region', { name }).getByRole('group', { name: `Order ${order.number}` });
-  await expect(inLane('Placed').getByRole('listitem')).toHaveText([/2×.*Kebab · Half/, /2×.*Kebab · Full/]);
+  await expect(inLane('Placed').getByRole('listitem')).toHaveText([/2×.*KebabHalf/, /2×.*KebabFull/]);
   await expect(inLane('Placed').getByText(note)).toBeVisible();
   await expect(inLane('Placed').getByText(/^Cash ₹/)).toBeVisible();
 
@@ -88,7 +88,7 @@ test('a browser that holds sound back says so, until a tap allows it', async ({ 
   await expect(page.getByText('Sound is off')).toBeVisible();
   expect(await isRinging()).toBe(false);
 
-  await page.getByRole('button', { name: 'Turn on sound' }).click();
+  await page.getByRole('button', { name: 'Turn on' }).click();
   await expect.poll(isRinging).toBe(true);
   await expect(page.getByText('Sound is off')).toBeHidden();
 });

@@ -106,7 +106,7 @@ test.describe('with no signal', () => {
 
     await page.context().setOffline(true);
     await collectCash(page);
-    await expect(page.getByText('Not yet sent')).toBeVisible();
+    await expect(page.getByRole('main').getByText('Not yet sent')).toBeVisible();
     await page.reload();
     await expect(page.getByText('Flat 4B, Lane 6, Pune 411001')).toBeVisible();
     await expect(page.getByText('You have collected ₹450.')).toBeVisible();
@@ -123,7 +123,7 @@ test.describe('with no signal', () => {
 
     await page.context().setOffline(false);
     await expect.poll(asCustomerSees).toMatchObject({ status: 'delivered', paymentStatus: 'cod_collected' });
-    await expect(page.getByText('Not yet sent')).toBeHidden();
+    await expect(page.getByRole('main').getByText('Not yet sent')).toBeHidden();
     await expect.poll(() => storedText(page)).not.toMatch(/Flat 4B|Imran/);
     await expect(page.getByRole('group', { name: 'Delivered today: 1' })).toBeVisible();
     await expect(page.getByRole('group', { name: 'Cash in hand: ₹450' })).toBeVisible();
@@ -134,14 +134,14 @@ test.describe('with no signal', () => {
     await openRider(page, server);
     await pickUp(page, order);
     await page.context().setOffline(true);
-    await expect(page.getByText('Reconnecting…').filter({ visible: true })).toBeVisible();
+    await expect(page.getByRole('main').getByText('Reconnecting…')).toBeVisible();
     await collectCash(page);
     await markDelivered(page);
     await cancelStuckOrder(server.running.context, order.id, 'Nobody at the door');
     await page.context().setOffline(false);
 
     await expect(page.getByRole('alert')).toContainText(/was cancelled.*handing back the ₹450.*Nobody at the door/);
-    await expect(page.getByText('Not yet sent')).toBeHidden();
+    await expect(page.getByRole('main').getByText('Not yet sent')).toBeHidden();
     await expect(page.getByRole('group', { name: 'Delivered today: 0' })).toBeVisible();
   });
 });

@@ -3,12 +3,10 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { StaffNotices } from '@/components/staff/StaffNotices';
-import { Banner } from '@/components/ui/Banner';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { allowSound, useSoundBlocked } from '@/lib/kitchen/bell';
 import { useUnansweredCount } from '@/lib/kitchen/queue';
-
-export const ALERT_MARGINS = 'mx-gutter mb-2';
+import { ALERT_MARGINS, AlertStrip } from './AlertStrip';
 
 /** What a cook must see on either tab. */
 export function KitchenAlerts({ onMenuTab = false }: { onMenuTab?: boolean }): ReactElement {
@@ -21,21 +19,19 @@ export function KitchenAlerts({ onMenuTab = false }: { onMenuTab?: boolean }): R
         className={ALERT_MARGINS}
       />
       {soundBlocked && (
-        <Banner
-          tone="warning"
+        <AlertStrip
           icon={VolumeX}
-          title="Sound is off, so new orders will not ring"
-          action={{ label: 'Turn on sound', onPress: allowSound }}
-          className={ALERT_MARGINS}
+          text="Sound is off: orders will not ring"
+          action={{ label: 'Turn on', onPress: allowSound }}
         />
       )}
       <StaffNotices className={ALERT_MARGINS} />
       {onMenuTab && unanswered > 0 && (
-        <Banner
+        <AlertStrip
+          tone="brand"
           icon={BellRing}
-          title={unanswered === 1 ? '1 new order is waiting' : `${unanswered} new orders are waiting`}
+          text={unanswered === 1 ? '1 new order is waiting' : `${unanswered} new orders are waiting`}
           action={{ label: 'See orders', onPress: () => router.navigate('/kitchen') }}
-          className={ALERT_MARGINS}
         />
       )}
     </>

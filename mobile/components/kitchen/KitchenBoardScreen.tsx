@@ -5,7 +5,6 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SignOutButton } from '@/components/staff/SignOutButton';
-import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
@@ -15,37 +14,39 @@ import { takeStep, useLanes } from '@/lib/kitchen/steps';
 import { useMenu } from '@/lib/menu/hooks';
 import { useSession } from '@/store/session';
 import { AcceptDialog, RejectDialog } from './AnswerDialogs';
-import { ALERT_MARGINS, KitchenAlerts } from './KitchenAlerts';
+import { AlertStrip } from './AlertStrip';
+import { KitchenAlerts } from './KitchenAlerts';
 import { SideBySideLanes } from './SideBySideLanes';
 import { StackedLanes } from './StackedLanes';
 import type { OnMove } from './Ticket';
 
-/** Four lanes fit from an upright tablet on, unless text is enlarged. */
-const SIDE_BY_SIDE_WIDTH = 760;
+/** Widths and heights at the usual text size. */
+const FOUR_LANES_WIDTH = 940;
+const TWO_BY_TWO = { width: 700, height: 800 };
 
-function ClosedBanner({ kitchen }: { kitchen: Kitchen }): ReactElement {
+function ClosedAlert({ kitchen }: { kitchen: Kitchen }): ReactElement {
   return (
-    <Banner
-      tone="warning"
+    <AlertStrip
       icon={DoorClosed}
-      title="The kitchen is closed"
-      message={kitchen.open ? 'It is outside opening hours, so customers cannot order.' : 'Customers cannot order.'}
-      action={kitchen.open ? undefined : { label: 'Open it in Menu', onPress: () => router.navigate('/kitchen/menu') }}
-      className={ALERT_MARGINS}
+      text={kitchen.open ? 'The kitchen is closed until its opening hours' : 'The kitchen is closed'}
+      action={kitchen.open ? undefined : { label: 'Go to Menu', onPress: () => router.navigate('/kitchen/menu') }}
     />
   );
 }
 
 function Board({ orders, onMove }: { orders: Order[]; onMove: OnMove }): ReactElement {
   const lanes = useLanes(orders);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   if (lanes.every((lane) => lane.orders.length === 0)) {
     return (
       <EmptyState icon={ChefHat} title="No open orders" message="New orders appear here and ring until answered." />
     );
   }
-  const Lanes = width / fontScale >= SIDE_BY_SIDE_WIDTH ? SideBySideLanes : StackedLanes;
-  return <Lanes lanes={lanes} onMove={onMove} />;
+  const fourFit = width / fontScale >= FOUR_LANES_WIDTH;
+  if (fourFit || (width / fontScale >= TWO_BY_TWO.width && height / fontScale >= TWO_BY_TWO.height)) {
+    return <SideBySideLanes lanes={lanes} twoByTwo={!fourFit} onMove={onMove} />;
+  }
+  return <StackedLanes lanes={lanes} onMove={onMove} />;
 }
 
 export function KitchenBoardScreen(): ReactElement {
@@ -68,7 +69,7 @@ export function KitchenBoardScreen(): ReactElement {
       banner={
         <>
           <KitchenAlerts />
-          {kitchen && !kitchen.takingOrders && <ClosedBanner kitchen={kitchen} />}
+          {kitchen && !kitchen.takingOrders && <ClosedAlert kitchen={kitchen} />}
         </>
       }
     >

@@ -25,10 +25,14 @@ const BUTTONS: Partial<Record<OrderStatus, { label?: string; variant: ButtonVari
 
 function TicketButtons({ order, onMove }: { order: Order; onMove: OnMove }): ReactElement {
   const busy = useIsMoving(order.id);
+  const promisedAt = order.status === 'accepted' || order.status === 'preparing' ? dueAt(order) : undefined;
   // Reversed, to put the step forward at the right.
   const statuses = nextStatuses(order.status, 'kitchen').reverse();
   return (
     <View className="flex-row flex-wrap gap-2 border-t border-line p-3">
+      {promisedAt ? (
+        <Text variant="label" color="muted" className="self-center">{`Due ${formatClock(promisedAt)}`}</Text>
+      ) : null}
       {statuses.map((status) => (
         <Button
           key={status}
@@ -57,7 +61,9 @@ function TicketLines({ order }: { order: Order }): ReactElement {
           <Text variant="strong" weight="extrabold" color="brand-strong" className="min-w-6">{`${qty}×`}</Text>
           <Text variant="strong" className="flex-1">
             {name}
-            <Text variant="strong" weight="medium" color="muted">{` · ${PORTION_LABELS[portion]}`}</Text>
+          </Text>
+          <Text variant="strong" weight="semibold" color="muted">
+            {PORTION_LABELS[portion]}
           </Text>
         </View>
       ))}
@@ -66,8 +72,7 @@ function TicketLines({ order }: { order: Order }): ReactElement {
 }
 
 export const Ticket = memo(function Ticket({ order, onMove }: { order: Order; onMove: OnMove }): ReactElement {
-  const { number, status, note, customerName, contactPhone } = order;
-  const promisedAt = status === 'accepted' || status === 'preparing' ? dueAt(order) : undefined;
+  const { number, note, customerName, contactPhone } = order;
   return (
     <Card flush role="group" aria-label={`Order ${number}`}>
       <View className="gap-2.5 p-3">
@@ -80,7 +85,7 @@ export const Ticket = memo(function Ticket({ order, onMove }: { order: Order; on
         <View className="flex-row items-center gap-2">
           <View className="flex-1 items-start gap-1">
             <Text variant="label" color="muted" className="max-w-full">
-              {[customerName, promisedAt && `Due ${formatClock(promisedAt)}`].filter(Boolean).join(' · ')}
+              {customerName}
             </Text>
             <PaymentBadge order={order} />
           </View>

@@ -9,7 +9,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { errorText } from '@/lib/api/errors';
+import { errorText, isUnreachable } from '@/lib/api/errors';
 import { LocationRefused } from '@/lib/device/position';
 import { openTrip, usePickUp } from '@/lib/rider/pick-up';
 import { riderFeed } from '@/lib/rider/queue';
@@ -70,7 +70,9 @@ function PickUpProblem({
   return (
     <Banner
       tone="danger"
-      title={`You did not get order #${order.number}`}
+      title={
+        isUnreachable(error) ? `Pick-up of #${order.number} is not confirmed` : `You did not get order #${order.number}`
+      }
       message={errorText(error)}
       action={{ label: 'Got it', onPress: onDismiss }}
       className={ALERT_MARGINS}

@@ -1,11 +1,12 @@
 import type { AddressSnapshot, Order } from '@chicken-mutton/core';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { TripMap } from '@/components/map/TripMap';
 import { OrderLines } from '@/components/orders/OrderLines';
 import { Divider } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { classes } from '@/components/ui/classes';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
@@ -20,8 +21,11 @@ import { RiderAlerts } from './RiderAlerts';
 import { StopCard } from './StopCard';
 
 const PANEL_OVERLAP = 24;
+/** Below this height the map gives way to the address. */
+const SHORT_SCREEN = 720;
 
 function OwnMap({ order, door }: { order: Order; door: AddressSnapshot }): ReactElement {
+  const { height } = useWindowDimensions();
   const coords = useOwnPosition((state) => state.location?.coords);
   const rider = useMemo(() => (coords ? { lat: coords.latitude, lng: coords.longitude } : null), [coords]);
   return (
@@ -31,7 +35,7 @@ function OwnMap({ order, door }: { order: Order; door: AddressSnapshot }): React
       rider={rider}
       doorLabel="Customer"
       coveredBottom={PANEL_OVERLAP}
-      className="min-h-[240px] grow"
+      className={classes('grow', height < SHORT_SCREEN ? 'min-h-[150px]' : 'min-h-[240px]')}
     />
   );
 }

@@ -23,7 +23,7 @@ export function SignOutButton({ message, warning, onDark = false }: SignOutButto
         title="Sign out?"
         message={message}
         cancelLabel="Stay"
-        confirmLabel={warning ? 'Sign out anyway' : 'Sign out'}
+        confirmLabel={warning ? 'Sign out anyway' : 'Yes, sign out'}
         variant="danger"
         onConfirm={() => void signOut()}
         onClose={() => setAsking(false)}

@@ -19,7 +19,7 @@ export function useIsMoving(orderId: string): boolean {
 export async function takeStep(order: Order, status: OrderStatus): Promise<void> {
   useMoving.setState(({ orders }) => ({ orders: [...orders, order] }));
   const sent = moveInFeed(kitchenFeed, order.id, { status }).catch((error: unknown) =>
-    showToast(`Order #${order.number} was not changed. ${errorText(error)}`, 'danger'),
+    showToast(`Order #${order.number}: ${errorText(error)}`, 'danger'),
   );
   await Promise.all([sent, pause(DOUBLE_TAP_MS)]);
   useMoving.setState(({ orders }) => ({ orders: orders.filter((other) => other !== order) }));

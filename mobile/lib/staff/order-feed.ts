@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useLive } from '@/lib/live/hooks';
 import { queryClient } from '@/lib/query-client';
 import { accountToken, useSession } from '@/store/session';
-import { coalesce } from './coalesce';
+import { coalesce, pause } from './coalesce';
 import { withNews, type OrderNews } from './order-news';
 
 const REST_BETWEEN_FETCHES_MS = 500;
@@ -59,12 +59,23 @@ export function createOrderFeed<Data extends { orders: Order[] }>(rules: FeedRul
     }
   }
 
-  const query = queryOptions({ queryKey, queryFn: load, structuralSharing: false, meta: { persist: rules.persist } });
+  const query = queryOptions({
+    queryKey,
+    queryFn: load,
+    structuralSharing: false,
+    // The library's own retry waits for the foreground, which would silence a kitchen whose browser tab is hidden.
+    retry: false,
+    meta: { persist: rules.persist },
+  });
+
+  async function fetchNow(): Promise<void> {
+    if (accountToken()) await queryClient.fetchQuery(query);
+  }
 
   const refresh = coalesce(async () => {
     // A fetch already under way may have been answered before the change that this one is for.
-    if (queryClient.isFetching({ queryKey })) await queryClient.fetchQuery(query).catch(() => undefined);
-    if (accountToken()) await queryClient.fetchQuery(query);
+    if (queryClient.isFetching({ queryKey })) await fetchNow().catch(() => undefined);
+    await fetchNow().catch(() => pause(REST_BETWEEN_FETCHES_MS).then(fetchNow));
   }, REST_BETWEEN_FETCHES_MS);
 
   function tell(news: OrderNews): void {
