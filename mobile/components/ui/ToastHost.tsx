@@ -30,7 +30,7 @@ export function ToastHost(): ReactElement {
         <View
           className={classes(
             'max-w-dialog rounded-control px-4 py-3',
-            toast.tone === 'danger' ? 'bg-danger' : 'bg-ink',
+            toast.tone === 'danger' ? 'bg-danger' : 'border border-hint bg-ink',
           )}
           style={shadows.floating}
         >
