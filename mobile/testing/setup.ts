@@ -27,6 +27,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// React Native loads these on each use, so a launch would otherwise get new copies without the changes below.
+for (const [name, value] of Object.entries({ AppState, BackHandler, Linking })) {
+  Object.defineProperty(jest.requireActual('react-native'), name, { value });
+}
 Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
 AppState.addEventListener = (event, listener) => phone.listen(event === 'change' ? 'appState' : event, listener) as any;
 BackHandler.addEventListener = (_event, listener) => phone.listen('back', listener);
