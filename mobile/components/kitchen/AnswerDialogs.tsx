@@ -1,6 +1,7 @@
-import { FIELDS, formatRupees, itemCount, type Order } from '@chicken-mutton/core';
+import { FIELDS, formatRupees, type Order } from '@chicken-mutton/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { itemsText } from '@/components/orders/labels';
 import { Chip } from '@/components/ui/Chip';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Field } from '@/components/ui/Field';
@@ -19,12 +20,11 @@ interface AnswerDialogProps {
 export function AcceptDialog({ order, onClose }: AnswerDialogProps): ReactElement {
   const [prepMinutes, setPrepMinutes] = useState(USUAL_PREP_MINUTES);
   const { send, busy, error } = useAnswer(order, onClose);
-  const items = itemCount(order.lines);
   return (
     <ConfirmDialog
       visible
       title={`Accept order #${order.number}?`}
-      message={`${items} ${items === 1 ? 'item' : 'items'} · ${formatRupees(order.totalPaise)}`}
+      message={`${itemsText(order.lines)} · ${formatRupees(order.totalPaise)}`}
       confirmLabel={`Accept · ${prepMinutes} min`}
       busy={busy}
       error={error}

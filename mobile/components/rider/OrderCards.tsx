@@ -1,9 +1,10 @@
-import { formatDistance, itemCount, type Order } from '@chicken-mutton/core';
+import { formatDistance, type Order } from '@chicken-mutton/core';
 import Bike from 'lucide-react-native/icons/bike';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { itemsText } from '@/components/orders/labels';
 import { PaymentBadge } from '@/components/staff/PaymentBadge';
 import { WaitingBadge } from '@/components/staff/WaitingBadge';
 import { Badge } from '@/components/ui/Badge';
@@ -22,7 +23,6 @@ interface OrderCardProps {
 }
 
 function OrderCard({ order, tile, place, badge, children }: OrderCardProps): ReactElement {
-  const items = itemCount(order.lines);
   return (
     <Card role="group" aria-label={`Order ${order.number}`}>
       <View className="flex-row items-center gap-3">
@@ -34,7 +34,7 @@ function OrderCard({ order, tile, place, badge, children }: OrderCardProps): Rea
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         <PaymentBadge order={order} />
-        <Badge icon={Package} label={`${items} ${items === 1 ? 'item' : 'items'}`} />
+        <Badge icon={Package} label={itemsText(order.lines)} />
         {badge}
       </View>
       {children}

@@ -147,7 +147,7 @@ test('cash whose reply was lost is sent again after a restart, and counted once'
     `Saved on this phone until there is a signal: cash for #${order.number}, delivery for #${order.number}.`,
   );
   server.signal.restore();
-  await waitFor(() => expect(screen.queryByText('Not yet sent')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Not yet sent').length).toBe(0));
   expect(await read(order.id)).toMatchObject({ status: 'delivered' });
   expect(await cashInHand()).toBe(before + 45_000);
   expect(screen.getByLabelText(`Cash in hand: ${formatRupees(before + 45_000)}`)).toBeTruthy();

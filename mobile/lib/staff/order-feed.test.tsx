@@ -39,6 +39,14 @@ async function boardWithHeldReplies(lanes: string) {
     await waitFor(() => expect(held).toHaveLength(1));
     return held.pop()!;
   };
+  // One more fetch, asked for while none is under way, takes in any that start-up still has planned.
+  const { queryClient } = appModule('@/lib/query-client');
+  await waitFor(() => {
+    expect(held.length > 0 || queryClient.isFetching() === 0).toBe(true);
+    if (held.length === 0) kitchenFeed.refresh();
+  });
+  (await nextReply())();
+  fetches = 0;
   return { socket, kitchenFeed, nextReply, fetches: () => fetches };
 }
 
