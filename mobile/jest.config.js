@@ -25,7 +25,7 @@ function project(platform) {
     moduleNameMapper: {
       '\\.css$': standIn('empty.ts'),
       // Left out of the bundle too; see metro.config.js.
-      '^(expo-symbols|@expo/ui/jetpack-compose)': standIn('empty.ts'),
+      '^expo-symbols$': standIn('empty.ts'),
       '^axios$': require.resolve('axios'),
       '^lucide-react-native/icons/(.*)$': inPackage('lucide-react-native', 'icons/$1.js'),
       '^@react-native-async-storage/async-storage$': standIn('async-storage.ts'),
