@@ -91,6 +91,14 @@ test('the name can be edited, and a failed save keeps what was typed', async ({ 
   expect(bodyOf(await account.get('/me')).name).toBe('आशा कुलकर्णी');
 });
 
+test('a long name stays within a narrow screen', async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const name = 'Venkatanarasimharajuvaripeta Subrahmanyam';
+  await openApp(page, server, '/profile', { account: await signIn(server, '9876543210', name) });
+  await expect(page.getByRole('heading', { name })).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Edit name')).toBeInViewport({ ratio: 1 });
+});
+
 test("scenario 13: after A signs out and the app restarts, B finds nothing of A's", async ({ page, server }) => {
   const first = await signIn(server, '9876543210', 'Asha Rao');
   await first.post('/addresses', PUNE_ADDRESS);

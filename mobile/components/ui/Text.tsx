@@ -34,10 +34,12 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const preset = variants[variant];
+  // A browser keeps text in a row as wide as its longest word, such as an e-mail address, unless told otherwise.
+  const yields = /\b(flex-1|shrink)\b/.test(className ?? '');
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={classes(preset.size, weights[weight ?? preset.weight], className)}
+      className={classes(preset.size, weights[weight ?? preset.weight], yields && 'web:min-w-0', className)}
       style={[{ color: colors[color] }, style]}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
