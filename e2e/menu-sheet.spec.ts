@@ -30,6 +30,9 @@ test('the sheet tells all about a dish, keeps a running price and stops a merged
   await sheet.getByRole('button', { name: /^Add one/ }).click({ clickCount: 4 });
   await expect(sheet).toContainText('You can order up to 10 of each portion. Your cart already has 7.');
   await expect(addToCart(page)).toHaveText('Add to cart · ₹600');
+  // The sheet has grown to keep its last line clear of the notice.
+  const top = async (text: RegExp) => (await sheet.getByText(text).boundingBox())?.y ?? NaN;
+  await expect.poll(async () => (await top(/^You can order/)) - (await top(/^Picture:/))).toBeGreaterThan(20);
   await sheet.getByRole('radio', { name: /^Half/ }).click();
   await expect(addToCart(page)).toHaveText('Add to cart · ₹480');
   await addToCart(page).click();

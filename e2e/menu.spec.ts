@@ -52,7 +52,7 @@ test('the stepper counts what is in the cart and explains the limit of 10', asyn
   await openApp(page, server, '/home');
   await search(page, 'chicken 65');
   await button(page, 'Add Chicken 65').click();
-  await expect(cartBar(page)).toContainText(['1 item · ₹240Add ₹10 more to order']);
+  await expect(cartBar(page)).toHaveAccessibleName('View cart, 1 item, ₹240. Add ₹10 more to order');
   await button(page, 'Remove one Chicken 65').click();
   await expect(cartBar(page)).toBeHidden();
 

@@ -46,19 +46,19 @@ export const CartBar = memo(function CartBar({ area, menu }: { area: Coverage; m
       <Tappable
         aria-label={`View cart, ${items}, ${total}. ${remark}`}
         onPress={() => router.push('/cart')}
-        className="min-h-[60px] w-full max-w-page flex-row items-center gap-1 rounded-card bg-ink py-2 pl-4 pr-3"
+        className="min-h-[60px] w-full max-w-page flex-row-reverse items-center gap-1 rounded-card bg-ink py-2 pl-4 pr-3"
         style={shadows.floating}
       >
+        {ARROW}
+        <Text variant="strong" color="white">
+          View cart
+        </Text>
         <View className="flex-1 pr-2">
           <Text variant="strong" weight="extrabold" color="white">{`${items} · ${total}`}</Text>
           <Text variant="caption" color="mist" numberOfLines={1}>
             {remark}
           </Text>
         </View>
-        <Text variant="strong" color="white">
-          View cart
-        </Text>
-        {ARROW}
       </Tappable>
     </View>
   );

@@ -8,7 +8,6 @@ import { AddStepper } from './AddStepper';
 import type { DishActions } from './dish-actions';
 import { DishFacts } from './DishFacts';
 import { DishPicture } from './DishPicture';
-import { priceList } from './labels';
 
 /** The picture's box for each width of card. */
 export const PICTURE_SIZES = {
@@ -18,9 +17,15 @@ export const PICTURE_SIZES = {
 };
 export type CardSize = keyof typeof PICTURE_SIZES;
 
+function priceOf({ portions }: Dish): string {
+  const lowest = formatRupees(Math.min(...portions.map(({ pricePaise }) => pricePaise)));
+  return portions.length > 1 ? `From ${lowest}` : lowest;
+}
+
+/** The card's own words in their order, which voice control relies on, and then what it shows without words. */
 function spokenSummary(dish: Dish): string {
   const { name, available, heat, bone, description } = dish;
-  return [name, !available && 'sold out', priceList(dish), 'non-vegetarian', heat, bone, description]
+  return [name, heat, bone, priceOf(dish), description, 'non-vegetarian', !available && 'sold out']
     .filter(Boolean)
     .join(', ');
 }
@@ -37,7 +42,6 @@ export const DishCard = memo(function DishCard({ dish, size, actions }: DishCard
   const hasPicture = dish.thumbnailUrl !== null;
   const sideWidth = hasPicture ? width : PICTURE_SIZES.narrow.width;
   const ink = dish.available ? 'ink' : 'hint';
-  const lowestPrice = Math.min(...dish.portions.map(({ pricePaise }) => pricePaise));
 
   return (
     <View className="flex-1 rounded-card border border-line bg-white">
@@ -47,12 +51,14 @@ export const DishCard = memo(function DishCard({ dish, size, actions }: DishCard
         className="grow flex-row gap-3 rounded-card p-3"
       >
         <View className="flex-1 gap-1 pl-0.5 pt-0.5">
-          <DishFacts heat={dish.heat} bone={dish.bone} />
-          <Text variant="heading" color={ink}>
-            {dish.name}
-          </Text>
+          <View className="flex-col-reverse gap-1">
+            <Text variant="heading" color={ink}>
+              {dish.name}
+            </Text>
+            <DishFacts heat={dish.heat} bone={dish.bone} />
+          </View>
           <Text variant="strong" color={ink}>
-            {`${dish.portions.length > 1 ? 'From ' : ''}${formatRupees(lowestPrice)}`}
+            {priceOf(dish)}
           </Text>
           <Text variant="label" weight="medium" color={dish.available ? 'muted' : 'hint'} numberOfLines={4}>
             {dish.description}

@@ -29,7 +29,7 @@ test('Add redraws only its own row and the cart bar', async () => {
   fireEvent.press(add);
   screen.getByRole('button', { name: /^View cart, 1 item/ });
   const ownRow = [1, '250 g'];
-  const cartBar = ['1 item · ₹240', 'Add ₹10 more to order', 'View cart'];
+  const cartBar = ['View cart', '1 item · ₹240', 'Add ₹10 more to order'];
   expect(mockDrawn).toEqual([...ownRow, ...cartBar]);
 });
 

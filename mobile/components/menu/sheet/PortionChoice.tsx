@@ -2,7 +2,6 @@ import { formatRupees, type CartLine, type Portion, type PortionName } from '@ch
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PORTION_LABELS } from '@/components/orders/labels';
-import { Badge } from '@/components/ui/Badge';
 import { classes } from '@/components/ui/classes';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -44,17 +43,23 @@ export function PortionChoice({ portions, chosen, onChoose, lines }: PortionChoi
               )}
             />
             <View className="flex-1">
-              <View className="flex-row flex-wrap items-center gap-x-2">
+              <View className="flex-row flex-wrap justify-between gap-x-2">
                 <Text variant="strong">{PORTION_LABELS[portion.name]}</Text>
-                {inCart ? <Badge label={inCart} tone="success" /> : null}
+                <Text variant="strong">{price}</Text>
               </View>
-              {facts ? (
-                <Text variant="caption" color="muted">
-                  {facts}
-                </Text>
-              ) : null}
+              <View className="flex-row flex-wrap justify-between gap-x-2">
+                {facts ? (
+                  <Text variant="caption" color="muted">
+                    {facts}
+                  </Text>
+                ) : null}
+                {inCart ? (
+                  <Text variant="caption" weight="bold" color="success">
+                    {inCart}
+                  </Text>
+                ) : null}
+              </View>
             </View>
-            <Text variant="strong">{price}</Text>
           </Tappable>
         );
       })}

@@ -3,15 +3,16 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useImperativeHandle, useRef } from 'react';
+import { createContext, useContext, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, shadows } from '@/constants/theme';
 
 const MAX_WIDTH = 520;
 const GAP_ABOVE = 24;
+const USUAL_FOOTER_HEIGHT = 77;
 const SLIDE = { duration: 240 };
 
 // The library takes the footer as a component, which would be remounted, losing focus, if it were made on each render.
@@ -19,6 +20,15 @@ const FooterContent = createContext<ReactNode>(null);
 
 function Footer(props: BottomSheetFooterProps): ReactElement {
   return <BottomSheetFooter {...props}>{useContext(FooterContent)}</BottomSheetFooter>;
+}
+
+/** Lies over the top of the content. Anywhere else, a browser may take a pull down for a scroll. */
+function Grip(): ReactElement {
+  return (
+    <View aria-hidden className="absolute inset-x-16 top-0 h-20 items-center pt-2 web:touch-none">
+      <View className="h-[5px] w-10 rounded-full bg-mist" style={shadows.raised} />
+    </View>
+  );
 }
 
 export interface SheetHandle {
@@ -39,6 +49,7 @@ export function Sheet({ ref, footer, onClosed, children }: SheetProps): ReactEle
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT + insets.bottom);
   const close = (): void => sheet.current?.close();
   useImperativeHandle(ref, () => ({ close }));
 
@@ -52,7 +63,11 @@ export function Sheet({ ref, footer, onClosed, children }: SheetProps): ReactEle
       />
       <FooterContent
         value={
-          <View className="border-t border-line bg-white" style={{ paddingBottom: insets.bottom }}>
+          <View
+            className="border-t border-line bg-white"
+            style={{ paddingBottom: insets.bottom }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
             {footer}
           </View>
         }
@@ -72,7 +87,12 @@ export function Sheet({ ref, footer, onClosed, children }: SheetProps): ReactEle
           onClose={onClosed}
           style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }]}
         >
-          <BottomSheetScrollView enableFooterMarginAdjustment>{children}</BottomSheetScrollView>
+          <BottomSheetScrollView>
+            {children}
+            <Grip />
+            {/* The library's own allowance for the footer is padding, whose changes a browser does not report. */}
+            <View style={{ height: footerHeight }} />
+          </BottomSheetScrollView>
         </BottomSheet>
       </FooterContent>
     </GestureHandlerRootView>
