@@ -1,7 +1,6 @@
 import { formatRupees, itemCount } from '@chicken-mutton/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BillSummary } from '@/components/orders/BillSummary';
@@ -11,7 +10,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/lib/api/online';
@@ -20,7 +18,6 @@ import type { CartReview } from '@/lib/cart/review';
 import { useArea } from '@/store/area';
 import { useCart } from '@/store/cart';
 import { useOrderUnderWay } from '@/store/placement';
-import { useSession } from '@/store/session';
 import { CartLineRow } from './CartLineRow';
 import { EmptyCart } from './EmptyCart';
 import { ObstacleNotice } from './ObstacleNotice';
@@ -62,7 +59,6 @@ export function CartScreen(): ReactElement {
   const area = useArea();
   const online = useOnline();
   const { dishes, ...review } = useCartReview(area);
-  const isGuest = useSession().status === 'guest';
   const count = itemCount(lines);
   const place = area?.kitchenId ? ` for ${area.city} ${area.pincode}` : '';
 
@@ -102,16 +98,6 @@ export function CartScreen(): ReactElement {
               </Text>
             )}
           </Card>
-          {isGuest && (
-            <RowGroup>
-              <Row
-                icon={UserRound}
-                title="Sign in"
-                detail="Optional. Saves your address and orders for next time."
-                onPress={() => router.push('/sign-in')}
-              />
-            </RowGroup>
-          )}
         </>
       )}
     </Screen>

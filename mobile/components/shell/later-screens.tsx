@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { SignInScreen } from '@/components/accounts/SignInScreen';
 import { AddressFormScreen } from '@/components/addresses/AddressFormScreen';
 import { AddressesScreen } from '@/components/addresses/AddressesScreen';
@@ -25,29 +26,29 @@ import { NotFoundScreen } from './NotFoundScreen';
  * whatever two routes share into the first screen's bundle. A screen's modules still run only when it first shows.
  */
 export const laterScreens = {
-  signIn: () => <SignInScreen />,
-  area: () => <AreaScreen />,
-  home: () => <HomeScreen />,
-  cart: () => <CartScreen />,
-  checkout: () => <CheckoutScreen />,
-  tracking: () => <TrackingScreen />,
-  orders: () => <OrdersScreen />,
-  addresses: () => <AddressesScreen />,
-  addressForm: () => <AddressFormScreen />,
-  profile: () => <ProfileScreen />,
-  settings: () => <SettingsScreen />,
-  help: () => <HelpScreen />,
-  kitchenBoard: () => <KitchenBoardScreen />,
-  kitchenMenu: () => <KitchenMenuScreen />,
-  riderHome: () => <RiderHomeScreen />,
-  trip: () => <TripScreen />,
-  notFound: () => <NotFoundScreen />,
-  customerSync: () => (
+  signIn: (): ReactElement => <SignInScreen />,
+  area: (): ReactElement => <AreaScreen />,
+  home: (): ReactElement => <HomeScreen />,
+  cart: (): ReactElement => <CartScreen />,
+  checkout: (): ReactElement => <CheckoutScreen />,
+  tracking: (): ReactElement => <TrackingScreen />,
+  orders: (): ReactElement => <OrdersScreen />,
+  addresses: (): ReactElement => <AddressesScreen />,
+  addressForm: (): ReactElement => <AddressFormScreen />,
+  profile: (): ReactElement => <ProfileScreen />,
+  settings: (): ReactElement => <SettingsScreen />,
+  help: (): ReactElement => <HelpScreen />,
+  kitchenBoard: (): ReactElement => <KitchenBoardScreen />,
+  kitchenMenu: (): ReactElement => <KitchenMenuScreen />,
+  riderHome: (): ReactElement => <RiderHomeScreen />,
+  trip: (): ReactElement => <TripScreen />,
+  notFound: (): ReactElement => <NotFoundScreen />,
+  customerSync: (): ReactElement => (
     <>
       <CustomerLiveSync />
       <CheckoutSync />
     </>
   ),
-  kitchenSync: () => <KitchenLiveSync />,
-  riderSync: () => <RiderLiveSync />,
+  kitchenSync: (): ReactElement => <KitchenLiveSync />,
+  riderSync: (): ReactElement => <RiderLiveSync />,
 };
