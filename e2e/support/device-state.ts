@@ -4,6 +4,9 @@ import type { ApiClient } from '../../server/src/testing/api-client';
 import { bodyOf, findDish } from '../../server/src/testing/people';
 import type { TestServer } from '../../server/src/testing/test-server';
 
+// The benchmarks import this file, and are checked without the browser's types.
+declare const localStorage: { setItem(key: string, value: string): void };
+
 interface DeviceState {
   pincode?: string;
   account?: ApiClient;
