@@ -11,13 +11,12 @@ const isDamage = (error: unknown): boolean =>
 const tablesOf = (file: Sqlite.Database): string[] =>
   file.prepare<[], string>(`select name from sqlite_schema where type = 'table'`).pluck().all();
 
-/** Locks everyone else out until the file is closed, and says whether there is anything to lose. */
-function lockAndInspect(file: Sqlite.Database): boolean {
+/** Refuses a database that is in use, and says whether there is anything to lose. */
+function inspect(databasePath: string): boolean {
+  const file = new Sqlite(databasePath, { timeout: 1_000 });
   try {
-    file.pragma('locking_mode = EXCLUSIVE');
     // Leaving WAL mode folds the log into the file, and works only when nobody else has it open.
     file.pragma('journal_mode = DELETE');
-    file.exec('begin exclusive; commit');
     return tablesOf(file)
       .filter((table) => !BOOKKEEPING_TABLE.test(table))
       .some((table) => file.prepare(`select 1 from "${table}" limit 1`).get());
@@ -25,6 +24,8 @@ function lockAndInspect(file: Sqlite.Database): boolean {
     // Damage is a common reason to restore, and what is left may still be worth keeping.
     if (isDamage(error)) return true;
     throw error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY') ? inUse() : error;
+  } finally {
+    file.close();
   }
 }
 
@@ -63,11 +64,10 @@ export function sqliteEngine(databasePath: string): BackupEngine {
     },
 
     async replaceWith(path, keep) {
-      const file = new Sqlite(databasePath, { timeout: 1_000 });
-      try {
-        if (lockAndInspect(file)) await keep((copy) => copyFile(databasePath, copy));
-      } finally {
-        file.close();
+      if (inspect(databasePath)) {
+        await keep((copy) => copyFile(databasePath, copy));
+        // A supervisor may have started the server again meanwhile.
+        inspect(databasePath);
       }
       // A damaged database may have left its log, which SQLite would replay into the restored file.
       const log = `${databasePath}-wal`;

@@ -67,3 +67,17 @@ test('a file too long for one statement goes in whole, and leaves no empty areas
   expect(await cover('pincode=601200')).toMatchObject({ city: 'Town 1199', deliveryFeePaise: 4000 });
   expect(await owner.db.selectFrom('serviceAreas').select('id').execute()).toHaveLength(1_203);
 });
+
+test('two imports at once end as if one followed the other', async () => {
+  const { server, owner, save } = await startWithOwner();
+  const fileWith = (fee) => save(`${HEADINGS}\n302001,Jaipur,Rajasthan,26.91,75.81,Pune,250,${fee}`, `${fee}.csv`);
+  const files = [await fileWith(10), await fileWith(20)];
+
+  const kinds = (await Promise.all(files.map((file) => importAreas(owner, file)))).map(
+    ({ changes }) => changes[0].kind,
+  );
+
+  expect(kinds.toSorted()).toEqual(['added', 'changed']);
+  const { deliveryFeePaise } = (await server.as().get('/coverage?pincode=302001')).body;
+  expect(deliveryFeePaise).toBe([1000, 2000][kinds.indexOf('changed')]);
+});

@@ -3,7 +3,7 @@ import { v7 as newId } from 'uuid';
 import type { Context } from '../context';
 import { chunks } from '../db/chunks';
 import { takeTurn } from '../db/engine';
-import { writeStoredSetting } from '../db/stored-settings';
+import { readStoredSetting, writeStoredSetting } from '../db/stored-settings';
 import { type Database, type ServiceAreaRow, type Tables, toFlag } from '../db/tables';
 import { listKitchens, noSuchKitchen } from '../menu/kitchens';
 import { asTyped, field, flag, latitude, longitude, text, wordKey } from '../spreadsheets/cells';
@@ -137,40 +137,58 @@ function describeChange(before: Place | undefined, place: Place): Change {
   return { kind, name, detail: differences(before, place, LABELS).join(', ') };
 }
 
-/** Call it in a transaction. PIN codes that the file leaves out stay as they are. */
-export async function applyAreas(
-  db: Database,
-  file: AreasFile,
-  { dryRun }: ImportOptions = {},
-): Promise<ImportResult & { kitchenIds: string[] }> {
-  await takeTurn(db, 'import');
+interface Plan {
+  /** The `areasVersion` that it was worked out from. */
+  version: string | undefined;
+  places: Place[];
+  kitchenIds: Set<string>;
+  result: ImportResult;
+}
+
+/** PIN codes that the file leaves out stay as they are. */
+async function planAreas(db: Database, file: AreasFile): Promise<Plan> {
+  const version = await readStoredSetting(db, 'areasVersion');
   const stored = await storedPlaces(db);
   const wanted = await wantedPlaces(db, file, stored);
   const altered = [...wanted.values()]
     .map((place) => ({ place, change: describeChange(stored.get(place.pincode), place) }))
     .filter(({ change }) => change.detail);
-  const places = dryRun ? [] : altered.map(({ place }) => place);
-  if (places.length > 0) await writePlaces(db, places);
+  const places = altered.map(({ place }) => place);
 
   const leftOut = [...stored.values()].filter(({ pincode, active }) => active && !wanted.has(pincode)).length;
   const stillServed = `PIN codes that are not in this file and are still served: ${leftOut}. To stop serving one, import it with "no" under "active".`;
   return {
-    changes: altered.map(({ change }) => change),
-    unchanged: wanted.size - altered.length,
-    notes: leftOut > 0 ? [...file.notes, stillServed] : file.notes,
-    kitchenIds: [
-      ...new Set(places.flatMap((place) => [place.kitchenId, (stored.get(place.pincode) ?? place).kitchenId])),
-    ],
+    version,
+    places,
+    kitchenIds: new Set(places.flatMap((place) => [place.kitchenId, (stored.get(place.pincode) ?? place).kitchenId])),
+    result: {
+      changes: altered.map(({ change }) => change),
+      unchanged: wanted.size - altered.length,
+      notes: leftOut > 0 ? [...file.notes, stillServed] : file.notes,
+    },
   };
+}
+
+/** Call it in a transaction. An `earlier` plan is used unless another import has overtaken it. */
+export async function applyAreas(db: Database, file: AreasFile, earlier?: Plan): Promise<Plan> {
+  await takeTurn(db, 'import');
+  const stillHolds = earlier && earlier.version === (await readStoredSetting(db, 'areasVersion'));
+  const plan = stillHolds ? earlier : await planAreas(db, file);
+  await writePlaces(db, plan.places);
+  return plan;
 }
 
 export async function importAreas(
   context: Context,
   source: TableSource,
-  options: ImportOptions = {},
+  { dryRun }: ImportOptions = {},
 ): Promise<ImportResult> {
   const file = await readAreasFile(source);
-  const { kitchenIds, ...result } = await context.db.transaction().execute((db) => applyAreas(db, file, options));
+  // Comparing a country's PIN codes is the slow half, and on SQLite orders wait for the transaction.
+  const plan = await planAreas(context.db, file);
+  if (dryRun || plan.places.length === 0) return plan.result;
+
+  const { kitchenIds, result } = await context.db.transaction().execute((db) => applyAreas(db, file, plan));
   for (const kitchenId of kitchenIds) await context.announce({ type: 'menu', message: { kitchenId } });
   return result;
 }

@@ -15,8 +15,7 @@ function code(pattern: RegExp, expected: string): CellParser<string> {
   return (cell) => {
     const value = pattern.exec(withLatinDigits(asTyped(cell).toUpperCase()).replace(/[\s().-]/g, ''))?.[1];
     if (value) return value;
-    const hint = /^[\d.,]+E\+\d+$/i.test(cell) ? ' The spreadsheet shortened it: format the column as text.' : '';
-    throw new BadCell(`${quoted(cell)} is not ${expected}.${hint}`);
+    throw new BadCell(`${quoted(cell)} is not ${expected}.`);
   };
 }
 

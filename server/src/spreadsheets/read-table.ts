@@ -8,6 +8,7 @@ import { withoutFormulaGuard } from './write-csv';
 const HEADING_ROWS = 30;
 const MAX_CELL_LENGTH = 2_000;
 const NOTHING = /^([-–—]+|n\/a|n\.a\.|na|null)$/i;
+const SHORTENED_NUMBER = /^\d([.,]\d+)?E[+-]\d+$/i;
 const FORMULA_ERROR = /^#(REF!|N\/A|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|##+)$/;
 
 interface Column<Value> {
@@ -102,6 +103,9 @@ function findHeadings({ path, sheet }: TableSource, grids: Grid[], columns: Colu
 function readCell(cell: string, column: Column<unknown>, grid: Grid): unknown {
   if (cell.length > MAX_CELL_LENGTH) throw new BadCell('This is far too long.');
   if (FORMULA_ERROR.test(cell)) throw new BadCell(`The spreadsheet shows the error ${cell} here.`);
+  if (SHORTENED_NUMBER.test(cell)) {
+    throw new BadCell(`The spreadsheet shortened this to ${cell}, which can lose digits: format the column as text.`);
+  }
   if (cell && !NOTHING.test(cell)) return column.parse(cell, { decimalComma: grid.separator === ';' });
   if (column.required) throw new BadCell('This cannot be blank.');
   return null;
