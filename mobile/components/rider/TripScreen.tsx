@@ -35,7 +35,7 @@ function OwnMap({ order, door }: { order: Order; door: AddressSnapshot }): React
       rider={rider}
       doorLabel="Customer"
       coveredBottom={PANEL_OVERLAP}
-      className={classes('grow', height < SHORT_SCREEN ? 'min-h-[150px]' : 'min-h-[240px]')}
+      className={classes('grow', height < SHORT_SCREEN ? 'min-h-[200px]' : 'min-h-[240px]')}
     />
   );
 }
