@@ -51,7 +51,6 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
 
 test.describe("with the owner's streets and tiles", () => {
   test.use({
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     environment: async ({}, provide) => {
       const folder = mkdtempSync(join(tmpdir(), 'streets-'));
       const geometry = {

@@ -21,7 +21,7 @@ export function shiftForTests(server: TestServer) {
   }
 
   /** A guest's cash order of ₹450. */
-  async function orderAt(status: (typeof TIMELINE)[number]) {
+  async function guestOrderAt(status: (typeof TIMELINE)[number]) {
     const dish = (await server.menu()).dishes.find(({ name }) => name === 'Chicken Seekh Kebab');
     const request = {
       lines: [{ dishId: dish?.id, portion: 'full', qty: 2 }],
@@ -31,8 +31,10 @@ export function shiftForTests(server: TestServer) {
       guestPhone: `${9820000000 + guests++}`,
     };
     const { data } = await server.as().post('/orders', request, { headers: { 'Idempotency-Key': request.guestPhone } });
-    return takeTo(data.order.id, status);
+    return { order: await takeTo(data.order.id, status), guestToken: data.guestToken as string };
   }
+
+  const orderAt = async (status: (typeof TIMELINE)[number]) => (await guestOrderAt(status)).order;
 
   beforeEach(async () => {
     staff.cook = await server.signIn('9000000001');
@@ -41,5 +43,5 @@ export function shiftForTests(server: TestServer) {
     for (const { id } of orders) await takeTo(id, 'delivered');
   });
 
-  return { staff, read, takeTo, orderAt };
+  return { staff, read, takeTo, orderAt, guestOrderAt };
 }
