@@ -23,7 +23,7 @@ function OrderCard({ order }: { order: Order }): ReactElement {
   const next = nextFor(order, useServerNow(5_000));
   return (
     <Tappable
-      aria-label={`Track order ${order.number}: ${title}. ${next}`}
+      aria-label={`Track order ${order.number}: ${title}. ${next} · #${order.number}`}
       onPress={() => openTracking(order.id)}
       className="flex-row items-center gap-3 rounded-card bg-ink p-3"
     >
