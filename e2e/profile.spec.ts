@@ -129,8 +129,9 @@ test("scenario 13: after A signs out and the app restarts, B finds nothing of A'
 });
 
 test('scenario 14: three spellings of a number are one account and one throttle', async ({ page, server }) => {
-  await openApp(page, server, '/profile');
+  await page.goto('/');
   await signInByPhone(page, '09876543210', 'Asha Rao');
+  await chooseArea(page);
   await signOut(page);
 
   await button(page, 'Sign in').click();

@@ -18,7 +18,7 @@ export async function signInByPhone(page: Page, phone: string, name?: string) {
     await field(page, 'Your name').fill(name);
     await button(page, 'Create account').click();
   }
-  await expect(page).not.toHaveURL('/sign-in');
+  await expect(page).toHaveURL(/\/(home|kitchen|rider)$/);
 }
 
 export async function chooseArea(page: Page, pincode = '411001') {
