@@ -15,6 +15,7 @@ const serverTests = (name: string, SCRATCH_POSTGRES_URL: string) => ({
 
 export default defineConfig({
   test: {
+    globalSetup: 'server/src/testing/build-command.js',
     projects: [
       { test: { name: 'core', include: ['core/**/*.test.ts'] } },
       serverTests('sqlite', ''),

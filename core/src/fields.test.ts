@@ -20,12 +20,16 @@ test('a number that itself starts with 91 keeps those digits', () => {
   expect(FIELDS.phone('9198765432')).toEqual({ ok: true, value: '9198765432' });
 });
 
-test.each(['98765', '1234567890', '+44 7700 900123', '98765432101', '98765abc10'])('%s is no mobile number', (typed) => {
-  expect(FIELDS.phone(typed)).toMatchObject({ ok: false });
-});
+test.each(['98765', '1234567890', '+44 7700 900123', '98765432101', '98765abc10'])(
+  '%s is no mobile number',
+  (typed) => {
+    expect(FIELDS.phone(typed)).toMatchObject({ ok: false });
+  },
+);
 
 test('PIN codes and e-mails are read as people paste them', () => {
-  for (const typed of ['411 001', '411-001', '४११००१']) expect(FIELDS.pincode(typed)).toEqual({ ok: true, value: '411001' });
+  for (const typed of ['411 001', '411-001', '४११००१'])
+    expect(FIELDS.pincode(typed)).toEqual({ ok: true, value: '411001' });
   for (const typed of [' Asha@Example.COM ', 'mailto:asha@example.com', 'Asha Rao <asha@example.com>']) {
     expect(FIELDS.email(typed)).toEqual({ ok: true, value: 'asha@example.com' });
   }

@@ -28,7 +28,14 @@ test("reorder skips what is sold out, and finds the same dishes in another city'
   const here = (await asha.post(`/orders/${order.id}/reorder`)).body;
   const away = (await asha.post(`/orders/${order.id}/reorder`, { pincode: '226001' })).body;
 
-  expect(here).toMatchObject({ lines: [{ dishId: kebab.id, qty: 2 }], dropped: [{ name: 'Mutton Nihari', reason: 'sold_out' }] });
+  expect(here).toMatchObject({
+    lines: [{ dishId: kebab.id, qty: 2 }],
+    dropped: [{ name: 'Mutton Nihari', reason: 'sold_out' }],
+  });
   const lucknowNihari = await findDish(server, 'Mutton Nihari', '226001');
-  expect(away).toMatchObject({ kitchenId: lucknowNihari.kitchenId, lines: [{}, { dishId: lucknowNihari.id }], dropped: [] });
+  expect(away).toMatchObject({
+    kitchenId: lucknowNihari.kitchenId,
+    lines: [{}, { dishId: lucknowNihari.id }],
+    dropped: [],
+  });
 });

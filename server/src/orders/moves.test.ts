@@ -24,7 +24,9 @@ test("at every step, another role's move is a 403 and a move out of order a 409"
       for (const to of ORDER_STATUSES) {
         const rule = MOVES.find((one) => one.to === to);
         if (rule?.by === role && rule.from === from) continue;
-        expect((await move(caller, order.id, to)).status, `${role}: ${from} → ${to}`).toBe(rule && rule.by !== role ? 403 : 409);
+        expect((await move(caller, order.id, to)).status, `${role}: ${from} → ${to}`).toBe(
+          rule && rule.by !== role ? 403 : 409,
+        );
       }
     }
     expect((await customer.get(`/orders/${order.id}`)).body).toMatchObject({ status: from, version });
@@ -38,10 +40,15 @@ test('accepting needs minutes, and rejecting a reason', async () => {
   const { order, customer } = await placeOrder(server);
 
   expect((await kitchen.post(`/orders/${order.id}/status`, { status: 'accepted' })).body.field).toBe('prepMinutes');
-  expect((await kitchen.post(`/orders/${order.id}/status`, { status: 'rejected', reason: ' ' })).body.field).toBe('reason');
+  expect((await kitchen.post(`/orders/${order.id}/status`, { status: 'rejected', reason: ' ' })).body.field).toBe(
+    'reason',
+  );
   await move(kitchen, order.id, 'rejected');
 
-  expect((await customer.get(`/orders/${order.id}`)).body).toMatchObject({ rejectReason: 'Kitchen too busy', paymentStatus: 'failed' });
+  expect((await customer.get(`/orders/${order.id}`)).body).toMatchObject({
+    rejectReason: 'Kitchen too busy',
+    paymentStatus: 'failed',
+  });
 });
 
 test('in a race one caller wins, and the rest are told how the order stands', async () => {
@@ -77,14 +84,28 @@ test('acceptance check 9: a cash order cannot be delivered until the cash is con
   expect((await move(rider, order.id, 'delivered')).body.code).toBe('cash_not_collected');
   await rider.post(`/orders/${order.id}/cash-collected`);
 
-  expect((await move(rider, order.id, 'delivered')).body).toMatchObject({ status: 'delivered', paymentStatus: 'cod_collected' });
-  expect((await rider.get('/rider/orders')).body).toEqual({ ready: [], active: [], today: { deliveries: 1, cashPaise: 45000 } });
+  expect((await move(rider, order.id, 'delivered')).body).toMatchObject({
+    status: 'delivered',
+    paymentStatus: 'cod_collected',
+  });
+  expect((await rider.get('/rider/orders')).body).toEqual({
+    ready: [],
+    active: [],
+    today: { deliveries: 1, cashPaise: 45000 },
+  });
 });
 
 test('a rider sees the locality first, the address and phone on the way, and neither afterwards', async () => {
   const { server, rider, takeTo } = await openPune();
   const { order } = await placeOrder(server, { guestPhone: '9876543210', note: 'Ring twice' });
-  const hidden = { addressSnapshot: null, contactPhone: null, guestPhone: null, customerName: null, guestName: null, note: null };
+  const hidden = {
+    addressSnapshot: null,
+    contactPhone: null,
+    guestPhone: null,
+    customerName: null,
+    guestName: null,
+    note: null,
+  };
 
   await takeTo(order.id, 'ready');
   expect((await rider.get('/rider/orders')).body.ready).toMatchObject([{ ...hidden, locality: 'Pune 411001' }]);

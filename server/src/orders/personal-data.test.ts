@@ -13,7 +13,8 @@ test('deleting an account cancels what is placed, blanks what has ended, and let
   const { server, rider, takeTo } = await openPune();
   const asha = await signIn(server, '9876543210');
   const ids = [];
-  for (const paymentMethod of ['upi', 'cod', 'cod']) ids.push((await placeOrder(server, { paymentMethod, note: 'Gate 2' }, asha)).order.id);
+  for (const paymentMethod of ['upi', 'cod', 'cod'])
+    ids.push((await placeOrder(server, { paymentMethod, note: 'Gate 2' }, asha)).order.id);
   const [placed, cooking, delivered] = ids as [string, string, string];
   await pay(asha, placed);
   await takeTo(cooking, 'preparing');

@@ -96,7 +96,17 @@ test('bad input names its field and changes nothing', async () => {
     [{ lines: [] }, 400, 'invalid_input', 'lines'],
     [{ lines: [{ ...line, qty: 11 }] }, 400, 'invalid_input', 'lines.0.qty'],
     [{ lines: [{ ...line, qty: 1.5 }] }, 400, 'invalid_input', 'lines.0.qty'],
-    [{ lines: [{ ...line, qty: 6 }, { ...line, qty: 5 }] }, 400, 'invalid_input', 'lines'],
+    [
+      {
+        lines: [
+          { ...line, qty: 6 },
+          { ...line, qty: 5 },
+        ],
+      },
+      400,
+      'invalid_input',
+      'lines',
+    ],
     [{ lines: Array(21).fill(line) }, 400, 'invalid_input', 'lines'],
     [{ lines: [{ ...line, dishId: 'none' }] }, 400, 'invalid_input', 'lines'],
     [{ lines: [{ ...line, qty: 1 }] }, 422, 'below_minimum', 'lines'],
@@ -127,7 +137,9 @@ test('a guest phone and an account each have five open cash orders, counted apar
 
   const placed = replies.filter(({ status }) => status === 200).map(({ body }) => body.order);
   expect(placed.map(({ number }) => number).sort()).toEqual([1, 2, 3, 4, 5]);
-  expect((await sendOrder(server.as(), { ...request, guestPhone: '+91 98765 43210' })).body.code).toBe('too_many_open_orders');
+  expect((await sendOrder(server.as(), { ...request, guestPhone: '+91 98765 43210' })).body.code).toBe(
+    'too_many_open_orders',
+  );
   expect((await sendOrder(server.as(), { ...request, paymentMethod: 'upi' })).status).toBe(200);
   expect((await sendOrder(await signIn(server, '9876543210'), request)).status).toBe(200);
   await move(kitchen, placed[0].id, 'rejected');

@@ -26,7 +26,10 @@ test('in any interleaving totals add up, no unpaid order reaches a kitchen, and 
   const endings = new Set<string>();
 
   async function place({ method, qty }) {
-    const { order, customer } = await placeOrder(server, { paymentMethod: method, lines: [{ dishId: dish.id, portion: 'full', qty }] });
+    const { order, customer } = await placeOrder(server, {
+      paymentMethod: method,
+      lines: [{ dishId: dish.id, portion: 'full', qty }],
+    });
     const { providerOrderId = 'none' } = (await customer.post(`/orders/${order.id}/payments`)).body;
     return { id: order.id, customer, providerOrderId, qty, cash: method === 'cod', captured: false };
   }
@@ -42,7 +45,11 @@ test('in any interleaving totals add up, no unpaid order reaches a kitchen, and 
     if (action === 'pay') return ((placed.captured = !placed.cash), [await confirm('success')]);
     return [
       ...[await move(kitchen, id, 'accepted'), await move(kitchen, id, 'preparing'), await move(kitchen, id, 'ready')],
-      ...[await move(rider, id, 'picked_up'), await rider.post(`/orders/${id}/cash-collected`), await move(rider, id, 'delivered')],
+      ...[
+        await move(rider, id, 'picked_up'),
+        await rider.post(`/orders/${id}/cash-collected`),
+        await move(rider, id, 'delivered'),
+      ],
     ];
   }
 
@@ -60,7 +67,11 @@ test('in any interleaving totals add up, no unpaid order reaches a kitchen, and 
         const order = (await customer.get(`/orders/${id}`)).body;
         const dead = wasCalledOff(order.status);
         endings.add(`${order.status} ${order.paymentStatus}`);
-        expect(order).toMatchObject({ subtotalPaise: qty * 20000, taxPaise: qty * 1000, totalPaise: qty * 21000 + 3000 });
+        expect(order).toMatchObject({
+          subtotalPaise: qty * 20000,
+          taxPaise: qty * 1000,
+          totalPaise: qty * 21000 + 3000,
+        });
         expect(order.events.at(-1).status).toBe(order.status);
         const refunds = provider.refunds.filter((refund) => refund.providerOrderId === providerOrderId);
         expect(refunds.map(({ amountPaise }) => amountPaise)).toEqual(captured && dead ? [order.totalPaise] : []);
@@ -74,6 +85,12 @@ test('in any interleaving totals add up, no unpaid order reaches a kitchen, and 
     { seed: 20270108, numRuns: 80 },
   );
   expect([...endings]).toEqual(
-    expect.arrayContaining(['delivered paid', 'delivered cod_collected', 'rejected refunded', 'cancelled refunded', 'cancelled failed']),
+    expect.arrayContaining([
+      'delivered paid',
+      'delivered cod_collected',
+      'rejected refunded',
+      'cancelled refunded',
+      'cancelled failed',
+    ]),
   );
 });

@@ -11,7 +11,8 @@ async function unpaidOrder() {
   const { providerOrderId } = (await customer.post(`/orders/${order.id}/payments`)).body;
   return {
     ...{ ...pune, provider, tickets, customer, providerOrderId, id: order.id },
-    confirm: async (outcome: string) => (await customer.post(`/orders/${order.id}/payments/confirm`, { providerOrderId, outcome })).body,
+    confirm: async (outcome: string) =>
+      (await customer.post(`/orders/${order.id}/payments/confirm`, { providerOrderId, outcome })).body,
     current: async () => (await customer.get(`/orders/${order.id}`)).body,
   };
 }
@@ -19,7 +20,9 @@ async function unpaidOrder() {
 test('the kitchen gets an order only once it is paid, and a late failure does not unpay it', async () => {
   const { kitchen, tickets, id, confirm, customer, providerOrderId } = await unpaidOrder();
   expect((await kitchen.get('/kitchen/orders')).body.orders).toEqual([]);
-  expect([(await kitchen.get(`/orders/${id}`)).status, (await move(kitchen, id, 'accepted')).status]).toEqual([404, 404]);
+  expect([(await kitchen.get(`/orders/${id}`)).status, (await move(kitchen, id, 'accepted')).status]).toEqual([
+    404, 404,
+  ]);
   expect((await customer.post(`/orders/${id}/payments`)).body).toEqual({ providerOrderId });
 
   expect(await confirm('success')).toMatchObject({ status: 'captured', order: { paymentStatus: 'paid', payBy: null } });
@@ -52,20 +55,27 @@ test('silence cancels the order after 15 minutes, also across a restart', async 
   expect(await current()).toMatchObject({ status: 'cancelled', paymentStatus: 'failed' });
 });
 
-test.each(['before', 'after'])('scenario 3: a capture 5 s too late, %s the timer ran, is refunded once', async (when) => {
-  const { server, kitchen, provider, tickets, id, confirm, current } = await unpaidOrder();
-  server.clock.advance(PAYMENT_WINDOW_MS + 5_000);
-  if (when === 'after') await server.advance(0);
+test.each(['before', 'after'])(
+  'scenario 3: a capture 5 s too late, %s the timer ran, is refunded once',
+  async (when) => {
+    const { server, kitchen, provider, tickets, id, confirm, current } = await unpaidOrder();
+    server.clock.advance(PAYMENT_WINDOW_MS + 5_000);
+    if (when === 'after') await server.advance(0);
 
-  await Promise.all([confirm('success'), confirm('success')]);
-  await server.advance(1_000);
-  await confirm('success');
-  await server.advance(3_600_000);
+    await Promise.all([confirm('success'), confirm('success')]);
+    await server.advance(1_000);
+    await confirm('success');
+    await server.advance(3_600_000);
 
-  expect(await current()).toMatchObject({ status: 'cancelled', paymentStatus: 'refunded', refundedAt: expect.any(String) });
-  expect(provider.refunds).toMatchObject([{ amountPaise: 45000 }]);
-  expect([(await kitchen.get(`/orders/${id}`)).status, tickets]).toEqual([404, []]);
-});
+    expect(await current()).toMatchObject({
+      status: 'cancelled',
+      paymentStatus: 'refunded',
+      refundedAt: expect.any(String),
+    });
+    expect(provider.refunds).toMatchObject([{ amountPaise: 45000 }]);
+    expect([(await kitchen.get(`/orders/${id}`)).status, tickets]).toEqual([404, []]);
+  },
+);
 
 test('a refund is retried until it succeeds, across a restart', async () => {
   const { server, kitchen, provider, id, confirm, current } = await unpaidOrder();
@@ -86,7 +96,10 @@ test("a cheap order's payment cannot pay for another", async () => {
   const { server, providerOrderId } = await unpaidOrder();
   const other = await placeOrder(server, { paymentMethod: 'card' });
 
-  const reply = await other.customer.post(`/orders/${other.order.id}/payments/confirm`, { providerOrderId, outcome: 'success' });
+  const reply = await other.customer.post(`/orders/${other.order.id}/payments/confirm`, {
+    providerOrderId,
+    outcome: 'success',
+  });
 
   expect(reply.status).toBe(404);
   expect((await other.customer.get(`/orders/${other.order.id}`)).body.paymentStatus).toBe('pending');

@@ -1,3 +1,5 @@
+import { io, type Socket } from 'socket.io-client';
+
 export interface Reply {
   status: number;
   headers: Headers;
@@ -16,6 +18,10 @@ export function apiClient(serverUrl: string, token?: string): ApiClient {
         method,
         body: body === undefined ? undefined : JSON.stringify(body),
         headers: {
+          // A kept-alive connection would be stale after a restart.
+          connection: 'close',
+          // What a live server's TLS proxy would add.
+          'x-forwarded-proto': 'https',
           ...(token && { authorization: `Bearer ${token}` }),
           ...(body !== undefined && { 'content-type': 'application/json' }),
           ...headers,
@@ -32,4 +38,9 @@ export function apiClient(serverUrl: string, token?: string): ApiClient {
     patch: send('PATCH'),
     delete: send('DELETE'),
   };
+}
+
+export function connectSocket(serverUrl: string, token?: string): Promise<Socket> {
+  const socket = io(serverUrl, { transports: ['websocket'], auth: { token }, reconnection: false, forceNew: true });
+  return new Promise((resolve, reject) => socket.on('connect', () => resolve(socket)).on('connect_error', reject));
 }

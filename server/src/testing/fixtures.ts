@@ -3,6 +3,7 @@ import { onTestFinished } from 'vitest';
 import { localGateway } from '../demo/local-gateway';
 import type { PaymentGateway, Refund } from '../payments/gateway';
 import { puneCrew } from './people';
+import { setScene } from './route-table';
 import { startTestServer, type TestServerOptions } from './test-server';
 
 /** A demo server for this test alone, with Pune's cook and rider signed in. */
@@ -10,6 +11,12 @@ export async function openPune(options?: TestServerOptions) {
   const server = await startTestServer(options);
   onTestFinished(server.close);
   return { server, ...(await puneCrew(server)) };
+}
+
+export async function openScene() {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  return setScene(server);
 }
 
 /** The local gateway, noting each refund that it is asked for. */

@@ -1,10 +1,10 @@
-import { io, type Socket } from 'socket.io-client';
+import type { Socket } from 'socket.io-client';
 import { demoEdition } from '../demo/edition';
 import type { Edition } from '../edition';
 import { createLog } from '../log';
 import { type RunningServer, startServer } from '../server';
 import { readSettings } from '../settings';
-import { type ApiClient, apiClient } from './api-client';
+import { type ApiClient, apiClient, connectSocket } from './api-client';
 import { createScratchDatabase, type ScratchDatabase } from './databases';
 
 export interface TestClock {
@@ -50,7 +50,6 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const { clock = testClock('2027-01-08T13:30:00Z') } = options;
   const database = options.database ?? (await createScratchDatabase());
   const logLines: string[] = [];
-  const sockets: Socket[] = [];
   const start = (port: number) =>
     startServer({
       settings: readSettings({
@@ -75,11 +74,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       return running;
     },
     as: (token) => apiClient(url, token),
-    connect(token) {
-      const socket = io(url, { transports: ['websocket'], auth: { token }, reconnection: false, forceNew: true });
-      sockets.push(socket);
-      return new Promise((resolve, reject) => socket.on('connect', () => resolve(socket)).on('connect_error', reject));
-    },
+    connect: (token) => connectSocket(url, token),
     async advance(ms) {
       clock.advance(ms);
       await running.runDueWork();
@@ -90,7 +85,6 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       running = await start(running.port);
     },
     async close() {
-      for (const socket of sockets) socket.close();
       await running.close();
       if (!options.database) await database.remove();
     },

@@ -3,10 +3,14 @@ import pg from 'pg';
 import { postgresPool } from '../db/postgres';
 import type { Logger } from '../log';
 
-/** Carries socket events between the server processes that share one PostgreSQL database. */
+/**
+ * Carries socket events between the server processes that share one PostgreSQL database.
+ * `afterGap` runs when it is back after losing the database, and with it whatever the others sent meanwhile.
+ */
 export function openRelay(
   databaseUrl: string,
   log: Logger,
+  afterGap: () => void,
 ): { adapter: ReturnType<typeof createAdapter>; close(): Promise<void> } {
   const onError = (err: Error): void => log.warn({ err }, 'event relay failed');
   const pool = postgresPool(databaseUrl, log, 3);
@@ -18,8 +22,11 @@ export function openRelay(
   async function connect(): Promise<pg.Client> {
     // A promise that never settles ends the adapter's retries.
     if (closed) return new Promise(() => undefined);
+    const isReturn = listener !== undefined;
     listener = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5_000, keepAlive: true });
-    return Object.assign(await listener.on('error', onError).connect(), { release: () => undefined });
+    await listener.on('error', onError).connect();
+    if (isReturn) afterGap();
+    return Object.assign(listener, { release: () => undefined });
   }
 
   return {

@@ -49,8 +49,10 @@ export function attachSockets(app: FastifyInstance, context: Context): Context['
     pingTimeout: 5_000,
   });
 
+  // Apps reconnect by themselves when their transport closes, and then fetch what they missed.
+  const makeAppsCatchUp = (): void => io.sockets.sockets.forEach((socket) => socket.conn.close());
   const { DATABASE_URL } = context.settings;
-  const relay = DATABASE_URL ? openRelay(DATABASE_URL, context.log) : undefined;
+  const relay = DATABASE_URL ? openRelay(DATABASE_URL, context.log, makeAppsCatchUp) : undefined;
   if (relay) io.adapter(relay.adapter);
 
   io.use(async (socket, next) => {
@@ -67,7 +69,6 @@ export function attachSockets(app: FastifyInstance, context: Context): Context['
     handleSocketEvents(context, socket, socket.data.caller);
   });
 
-  // Closing the transport, rather than disconnecting, tells apps to reconnect by themselves.
   app.addHook('preClose', async () => void io.engine.close());
   app.addHook('onClose', async () => {
     await io.sockets.adapter.close();

@@ -15,7 +15,8 @@ async function trackedOrder() {
     ...{ ...pune, order, customer, socket },
     statuses: heard(socket, 'status'),
     positions: heard(socket, 'rider'),
-    share: (fix: object) => riderSocket.emitWithAck('rider.location', { orderId: order.id, lat: 18.52, lng: 73.86, ...fix }),
+    share: (fix: object) =>
+      riderSocket.emitWithAck('rider.location', { orderId: order.id, lat: 18.52, lng: 73.86, ...fix }),
     current: async () => (await customer.get(`/orders/${order.id}`)).body,
   };
 }
@@ -36,7 +37,9 @@ test("only the order's rider publishes, only on the road, and the position goes 
   await takeTo(order.id, 'ready');
   expect(await share(elsewhere)).toMatchObject({ ok: false, code: 'invalid_move' });
   await takeTo(order.id, 'picked_up');
-  expect((await (await signIn(server, STAFF.secondRider)).post(`/orders/${order.id}/location`, elsewhere)).status).toBe(404);
+  expect((await (await signIn(server, STAFF.secondRider)).post(`/orders/${order.id}/location`, elsewhere)).status).toBe(
+    404,
+  );
   expect((await customer.post(`/orders/${order.id}/location`, elsewhere)).status).toBe(403);
 
   expect(await share({ heading: 90 })).toEqual({ ok: true });
@@ -56,7 +59,11 @@ test("a position's time runs from the fix, and an older fix never replaces a new
   await share({ ageMs: 45_000, lat: 18.4 });
   await share({ ageMs: 1e300, lat: 18.3 });
 
-  expect((await current()).riderLocation).toMatchObject({ lat: 18.52, heading: null, at: new Date(server.clock.now() - 20_000).toISOString() });
+  expect((await current()).riderLocation).toMatchObject({
+    lat: 18.52,
+    heading: null,
+    at: new Date(server.clock.now() - 20_000).toISOString(),
+  });
 });
 
 test('the ETA stays put through small changes, moves when the rider is held up, and is never in the past', async () => {

@@ -15,7 +15,10 @@ onPostgres('a customer on one process follows a kitchen and rider on another', a
   const first = await startTestServer({ database, clock: testClock(), edition: demoEdition({ photos: true }) });
   onTestFinished(first.close);
   // Another machine would share the database and no folder.
-  const second = await startServerProcess({ ...database.environment, DATA_DIR: `${database.environment.DATA_DIR}/other` });
+  const second = await startServerProcess({
+    ...database.environment,
+    DATA_DIR: `${database.environment.DATA_DIR}/other`,
+  });
   onTestFinished(second.kill);
   const { kitchen, rider, takeTo } = await puneCrew(second);
   const tickets = heard(await second.connect(kitchen.token), 'queue');
@@ -37,21 +40,31 @@ onPostgres('a customer on one process follows a kitchen and rider on another', a
 
   const { demoCode } = (await first.as().post('/auth/otp/request', { phone: '9876543210' })).body;
   expect((await second.as().post('/auth/otp/request', { phone: '09876543210' })).status).toBe(429);
-  expect((await second.as().post('/auth/otp/verify', { phone: '9876543210', code: demoCode, name: 'Asha' })).status).toBe(200);
+  expect(
+    (await second.as().post('/auth/otp/verify', { phone: '9876543210', code: demoCode, name: 'Asha' })).status,
+  ).toBe(200);
 
   const { thumbnailUrl } = await findDish(first, 'Butter Chicken');
-  const [one, other] = await Promise.all([first, second].map(({ url }) => fetch(url + thumbnailUrl).then((reply) => reply.arrayBuffer())));
+  const [one, other] = await Promise.all(
+    [first, second].map(({ url }) => fetch(url + thumbnailUrl).then((reply) => reply.arrayBuffer())),
+  );
   expect(one.byteLength).toBeGreaterThan(5_000);
   expect(Buffer.from(other).equals(Buffer.from(one))).toBe(true);
 });
 
 onPostgres('with two servers at work, each expiry and each refund happens once', async () => {
   const provider = recordingGateway();
-  const options = { database: await createScratchDatabase(), clock: testClock(), edition: { gateway: provider.gateway } };
+  const options = {
+    database: await createScratchDatabase(),
+    clock: testClock(),
+    edition: { gateway: provider.gateway },
+  };
   onTestFinished(options.database.remove);
   const servers = [await startTestServer(options), await startTestServer(options)];
   for (const server of servers) onTestFinished(server.close);
-  const placed = await Promise.all(Array.from({ length: 16 }, (_, at) => placeOrder(servers[at % 2], { paymentMethod: 'upi' })));
+  const placed = await Promise.all(
+    Array.from({ length: 16 }, (_, at) => placeOrder(servers[at % 2], { paymentMethod: 'upi' })),
+  );
   for (const { order, customer } of placed.slice(8)) await pay(customer, order.id);
   await Promise.all(placed.slice(8).map(({ order, customer }) => move(customer, order.id, 'cancelled')));
 
@@ -60,6 +73,9 @@ onPostgres('with two servers at work, each expiry and each refund happens once',
 
   expect(provider.refunds).toHaveLength(8);
   for (const { order, customer } of placed) {
-    expect((await customer.get(`/orders/${order.id}`)).body.events).toMatchObject([{ status: 'placed' }, { status: 'cancelled' }]);
+    expect((await customer.get(`/orders/${order.id}`)).body.events).toMatchObject([
+      { status: 'placed' },
+      { status: 'cancelled' },
+    ]);
   }
 });
