@@ -15,18 +15,21 @@ export type DeviceStore<State> = UseBoundStore<StoreApi<State>> & {
 interface Options {
   /** In the keychain, for tokens. */
   secure?: boolean;
-  /** Raise it when the state's shape changes; state stored under another version is dropped. */
-  version?: number;
+  /** Takes in what other browser tabs store, so that a change here builds on theirs and does not overwrite it. */
+  acrossTabs?: boolean;
 }
+
+// What users have stored must open in every later release. A field may be added, as it takes its initial value; any
+// other change of shape needs a higher version and a migration in `decode`.
+const VERSION = 1;
 
 const NOT_SAVED = 'This device could not save that. Free up some storage and try again.';
 
 const stores = new Map<string, { reset(): Promise<void> }>();
 
-function decode(text: string | null, version: number): object | undefined {
+function decode(text: string | null): object | undefined {
   try {
-    const stored = JSON.parse(text ?? '{}') as { version?: number; state?: object };
-    return stored.version === version ? stored.state : undefined;
+    return (JSON.parse(text ?? '{}') as { state?: object }).state;
   } catch {
     return undefined;
   }
@@ -36,7 +39,7 @@ function decode(text: string | null, version: number): object | undefined {
 export function createDeviceStore<State extends object>(
   name: string,
   initial: State,
-  { secure = false, version = 1 }: Options = {},
+  { secure = false, acrossTabs = false }: Options = {},
 ): DeviceStore<State> {
   const storage = secure ? secureStorage : plainStorage;
   const store = create<State>(() => initial);
@@ -52,7 +55,7 @@ export function createDeviceStore<State extends object>(
 
   async function read(): Promise<void> {
     try {
-      adopt({ ...initial, ...decode(await storage.getItem(name), version) });
+      adopt({ ...initial, ...decode(await storage.getItem(name)) });
       useProgress.setState({ loaded: true });
     } catch {
       reading = undefined;
@@ -64,7 +67,7 @@ export function createDeviceStore<State extends object>(
 
   store.subscribe((state) => {
     if (state === alreadyStored) return;
-    writing = storage.setItem(name, JSON.stringify({ version, state })).catch(() => {
+    writing = storage.setItem(name, JSON.stringify({ version: VERSION, state })).catch(() => {
       throw new DeviceProblem(NOT_SAVED);
     });
     writing.catch(() => showToast(NOT_SAVED, 'danger'));
@@ -78,7 +81,10 @@ export function createDeviceStore<State extends object>(
     },
   });
   // Web pages are rendered once at build time, where there is no storage.
-  if (typeof window !== 'undefined') load().catch(() => undefined);
+  if (typeof window !== 'undefined') {
+    load().catch(() => undefined);
+    if (acrossTabs) storage.watch?.(name, () => void read().catch(() => undefined));
+  }
 
   return Object.assign(store, {
     load,

@@ -5,7 +5,7 @@ import { accountToken, useSession } from './session';
 export const useGuestOrders = createDeviceStore<{ tokens: Record<string, string> }>(
   'guest-orders',
   { tokens: {} },
-  { secure: true },
+  { secure: true, acrossTabs: true },
 );
 
 export function rememberGuestOrder(orderId: string, token: string): Promise<void> {

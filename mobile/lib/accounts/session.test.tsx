@@ -79,3 +79,14 @@ describe('the stored query cache', () => {
     await expect(late).rejects.toThrow('You were signed out');
   });
 });
+
+test('what another release stored is opened, whatever its version', async () => {
+  await bootApp(server, {});
+  phone.storage.set('chicken-mutton.kept', JSON.stringify({ version: 2, state: { dish: 'Nihari' } }));
+  const store = appModule('@/store/device-store').createDeviceStore('kept', { dish: '', qty: 1 });
+  await store.save({ qty: 2 });
+  expect(JSON.parse(phone.storage.get('chicken-mutton.kept')!)).toEqual({
+    version: 1,
+    state: { dish: 'Nihari', qty: 2 },
+  });
+});
