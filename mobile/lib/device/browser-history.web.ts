@@ -1,16 +1,20 @@
 import { router } from 'expo-router';
 
-// A step that has no entry of its own, as after a reload, fires no event.
+// For a step between two screens that share an address.
 const LONGEST_STEP_MS = 300;
 
 function step(move: () => void): Promise<void> {
   return new Promise((resolve) => {
+    const from = location.href;
     const done = (): void => {
       window.removeEventListener('popstate', done);
       clearTimeout(timer);
+      clearInterval(watcher);
       setTimeout(resolve);
     };
     const timer = setTimeout(done, LONGEST_STEP_MS);
+    // A step with no entry of its own, as after a reload, fires no event: the router only rewrites the address.
+    const watcher = setInterval(() => location.href !== from && done());
     window.addEventListener('popstate', done);
     move();
   });
