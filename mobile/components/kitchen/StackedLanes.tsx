@@ -18,7 +18,7 @@ const keyOf = (row: Row): string => (isHeading(row) ? row.name : `${row.status} 
 function LaneShortcut({ lane: { name, orders }, onPress }: { lane: Lane; onPress: () => void }): ReactElement {
   return (
     <Tappable
-      aria-label={`${STATUS_LABELS[name]}: ${orders.length}`}
+      aria-label={`${orders.length} ${STATUS_LABELS[name]}`}
       onPress={onPress}
       className={classes(
         'min-h-target grow items-center rounded-control border px-1 py-1.5',

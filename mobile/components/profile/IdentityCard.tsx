@@ -16,7 +16,10 @@ import { NameDialog } from './NameDialog';
 
 function Avatar({ initials }: { initials?: string }): ReactElement {
   return (
-    <View aria-hidden className="h-14 w-14 items-center justify-center rounded-card bg-brand-soft">
+    <View
+      aria-hidden
+      className="h-14 w-14 items-center justify-center rounded-card border border-brand-soft bg-brand-tint"
+    >
       {initials ? (
         <Text variant="title" color="brand-strong" maxFontSizeMultiplier={1}>
           {initials}

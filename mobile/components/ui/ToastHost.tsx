@@ -29,7 +29,7 @@ export function ToastHost(): ReactElement {
       {toast && (
         <View
           className={classes(
-            'max-w-dialog rounded-control px-4 py-3',
+            'w-full max-w-dialog rounded-control px-4 py-3.5',
             toast.tone === 'danger' ? 'bg-danger' : 'border border-hint bg-ink',
           )}
           style={shadows.floating}

@@ -52,7 +52,7 @@ async function boardWithHeldReplies(lanes: string) {
 
 test('an older reply or event neither rewinds a ticket nor brings one back', async () => {
   const [cooking, leaving] = [await orderAt('accepted'), await orderAt('accepted')];
-  const { socket, kitchenFeed, nextReply } = await boardWithHeldReplies('Accepted: 2');
+  const { socket, kitchenFeed, nextReply } = await boardWithHeldReplies('2 Accepted');
   const newcomer = await orderAt('placed');
   kitchenFeed.refresh();
   const releaseOldReply = await nextReply();
@@ -63,21 +63,21 @@ test('an older reply or event neither rewinds a ticket nor brings one back', asy
   releaseOldReply();
 
   await screen.findByText(`#${newcomer.number}`);
-  expect(screen.getByLabelText('Accepted: 0')).toBeTruthy();
-  expect(screen.getByLabelText('Ready: 1')).toBeTruthy();
+  expect(screen.getByLabelText('0 Accepted')).toBeTruthy();
+  expect(screen.getByLabelText('1 Ready')).toBeTruthy();
   expect(screen.queryByText(`#${leaving.number}`)).toBeNull();
 });
 
 test('a burst of new orders during a fetch costs one more fetch, and misses none', async () => {
   await orderAt('accepted');
-  const { socket, nextReply, fetches } = await boardWithHeldReplies('Accepted: 1');
+  const { socket, nextReply, fetches } = await boardWithHeldReplies('1 Accepted');
   socket.emit('queue', eventOf(await orderAt('placed')));
   const releaseFirst = await nextReply();
   for (let count = 0; count < 11; count++) socket.emit('queue', eventOf(await orderAt('placed')));
 
   releaseFirst();
   (await nextReply())();
-  await screen.findByLabelText('Placed: 12');
+  await screen.findByLabelText('12 Placed');
   expect(fetches()).toBe(2);
 });
 
@@ -97,7 +97,7 @@ test('a tap redraws its own ticket, and a refetch only those that changed', asyn
   const tapped = await orderAt('preparing');
   for (let count = 0; count < 3; count++) await orderAt('accepted');
   await launchApp(server, { at: '/kitchen', account: staff.cook });
-  await screen.findByLabelText('Accepted: 3');
+  await screen.findByLabelText('3 Accepted');
   await screen.findByText(`#${tapped.number}`);
   const drawn = jest.spyOn(appModule('@/lib/kitchen/steps'), 'useIsMoving');
 
