@@ -35,12 +35,13 @@ const INPUTS = {
 interface ContactStepProps {
   /** What was entered before coming back to this step. */
   initial?: Contact;
+  hasStaffCode: boolean;
+  onHasStaffCode: (has: boolean) => void;
   onNext: (awaited: AwaitedCode) => void;
 }
 
-export function ContactStep({ initial, onNext }: ContactStepProps): ReactElement {
+export function ContactStep({ initial, hasStaffCode, onHasStaffCode, onNext }: ContactStepProps): ReactElement {
   const config = useConfig().data;
-  const [hasStaffCode, setHasStaffCode] = useState(false);
   const [preferred, setPreferred] = useState<SignInChannel>(initial?.channel ?? 'phone');
   const [typed, setTyped] = useState({ phone: '', email: '', ...(initial && { [initial.channel]: initial.value }) });
   const [problem, setProblem] = useState<string>();
@@ -133,7 +134,7 @@ export function ContactStep({ initial, onNext }: ContactStepProps): ReactElement
             label={hasStaffCode ? 'I am a customer' : 'I have a staff code'}
             variant="link"
             onPress={() => {
-              setHasStaffCode(!hasStaffCode);
+              onHasStaffCode(!hasStaffCode);
               clearMessages();
             }}
           />

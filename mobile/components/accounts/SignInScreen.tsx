@@ -19,6 +19,7 @@ function SignInSteps(): ReactElement {
   const [alreadyIn] = useState(useSession().user);
   const [step, setStep] = useState<Step>({ at: 'contact' });
   const [name, setName] = useState('');
+  const [hasStaffCode, setHasStaffCode] = useState(false);
   if (alreadyIn) return <Redirect href={HOME_OF[alreadyIn.role]} />;
 
   const startOver = (): void => setStep({ at: 'contact', contact: step.contact });
@@ -26,7 +27,14 @@ function SignInSteps(): ReactElement {
 
   return (
     <HeroScreen title="Welcome" pageTitle="Sign in" onBack={step.at === 'contact' ? () => goBack('/') : startOver}>
-      {step.at === 'contact' && <ContactStep initial={step.contact} onNext={awaitCode} />}
+      {step.at === 'contact' && (
+        <ContactStep
+          initial={step.contact}
+          hasStaffCode={hasStaffCode}
+          onHasStaffCode={setHasStaffCode}
+          onNext={awaitCode}
+        />
+      )}
       {step.at === 'code' && (
         <CodeStep
           awaited={step}
