@@ -65,7 +65,7 @@ export function PastOrderCard({ order, picture, reordering, onBill, onReorder }:
           label={trackingLabel(order)}
           variant={open ? 'primary' : 'secondary'}
           compact
-          className="min-w-[120px] flex-1"
+          className="min-w-[120px] max-w-full grow"
           onPress={() => router.push({ pathname: '/track', params: { id: order.id } })}
         />
         <Button
@@ -75,7 +75,7 @@ export function PastOrderCard({ order, picture, reordering, onBill, onReorder }:
           compact
           busy={reordering}
           disabled={!online}
-          className="min-w-[120px] flex-1"
+          className="min-w-[120px] max-w-full grow"
           onPress={onReorder}
         />
       </View>

@@ -15,6 +15,9 @@ const variants = {
   caption: { size: 'text-caption', weight: 'medium' },
 } as const;
 
+/** Text follows the device's size up to double. The largest stops sooner, or one word would not fit a phone's line. */
+const mostGrowth: Partial<Record<keyof typeof variants, number>> = { display: 1.5, title: 1.75 };
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   weight?: keyof typeof weights;
@@ -38,7 +41,7 @@ export function Text({
   const yields = /\b(flex-1|shrink)\b/.test(className ?? '');
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostGrowth[variant] ?? 2}
       className={classes(preset.size, weights[weight ?? preset.weight], yields && 'web:min-w-0', className)}
       style={[{ color: colors[color] }, style]}
       {...(level && { role: 'heading', 'aria-level': level })}
