@@ -39,5 +39,5 @@ export const LINE_STYLES = {
   trail: { color: colors.brand, width: 5, dash: undefined },
 };
 
-/** Room for the pins and their labels, and for the controls along the top and bottom. */
-export const FRAME_PADDING = { top: 76, right: 60, bottom: 60, left: 52 };
+/** Room for the pins and their labels, and for the controls along the top and the right. */
+export const FRAME_PADDING = { top: 76, right: 92, bottom: 60, left: 52 };

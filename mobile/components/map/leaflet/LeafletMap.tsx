@@ -120,9 +120,9 @@ function Contents({ map, ...scene }: MapScene & { map: Leaflet }): ReactElement 
       {pins.map((pin, level) => (
         <Pin key={pin.id} {...{ map, zooming, level }} {...pin} />
       ))}
-      <View className="absolute right-3 flex-row gap-1.5" style={{ bottom: coveredBottom + (attribution ? 26 : 12) }}>
-        <IconButton icon={Minus} label="Zoom out" variant="white" onPress={() => zoomBy(-1)} />
+      <View className="absolute right-3 gap-1.5" style={{ bottom: coveredBottom + (attribution ? 26 : 12) }}>
         <IconButton icon={Plus} label="Zoom in" variant="white" onPress={() => zoomBy(1)} />
+        <IconButton icon={Minus} label="Zoom out" variant="white" onPress={() => zoomBy(-1)} />
       </View>
       {attribution ? (
         <View className="absolute right-3 max-w-[65%] rounded-full bg-white px-2" style={{ bottom: coveredBottom + 5 }}>
