@@ -27,6 +27,8 @@ export interface TestServerOptions {
   clock?: TestClock;
   /** To share one database between servers; the test then removes it. */
   database?: ScratchDatabase;
+  /** Pages to serve in place of the app's. */
+  webRoot?: string;
 }
 
 export interface TestServer {
@@ -61,6 +63,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       edition: { ...demoEdition({ photos: false }), ...options.edition },
       log: createLog('info', { write: (line) => void logLines.push(line) }),
       clock,
+      webRoot: options.webRoot,
     });
 
   let running = await start(0);
