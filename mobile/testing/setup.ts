@@ -43,7 +43,8 @@ Linking.openURL = async (url) => void phone.openedUrls.push(url);
 Linking.addEventListener = (event, listener) => phone.listen(event, listener) as any;
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-configure({ asyncUtilTimeout: 20_000 });
+// With an empty cache, a wait for a lazily loaded screen includes compiling its libraries.
+configure({ asyncUtilTimeout: 60_000 });
 
 trackTimers();
 afterAll(stopTimers);
