@@ -3,7 +3,7 @@ import { bodyOf, findDish, orderRequest, placeOrder, PUNE_ADDRESS, puneCrew, sig
 import type { TestServer } from './test-server';
 
 /** One of every kind of caller, and the means to make what a route acts on. */
-export async function setScene(server: TestServer) {
+export async function setScene(server: Pick<TestServer, 'as'>) {
   const { kitchen, rider, takeTo } = await puneCrew(server);
   const customer = await signIn(server, '9876500001');
   const guestOrder = await placeOrder(server);
