@@ -16,7 +16,7 @@ interface DeviceState {
 }
 
 /** Opens `path` on a device that has already been through the screens which lead to this state. */
-export async function openApp(page: Page, server: TestServer, path: string, state: DeviceState = {}) {
+export async function openApp(page: Page, server: Pick<TestServer, 'as'>, path: string, state: DeviceState = {}) {
   const { pincode = '411001', account, cart = [], guestOrders } = state;
   const area = bodyOf(await server.as().get(`/coverage?pincode=${pincode}`));
   const lines: (CartLine | undefined)[] = [];
