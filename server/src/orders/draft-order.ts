@@ -10,8 +10,9 @@ import { v7 as newId } from 'uuid';
 import { completeAddress } from '../accounts/address-details';
 import { keyedHash } from '../accounts/tokens';
 import { ApiError, invalidInput } from '../api-error';
-import type { Context } from '../context';
+import { type Context, oncePerContext } from '../context';
 import { type Area, findArea } from '../coverage/areas';
+import { createBatcher } from '../db/batcher';
 import type { KitchenRow, OrderRow, UserRow } from '../db/tables';
 import { toKitchen } from '../menu/kitchens';
 import { priceOrder } from './price-order';
@@ -34,11 +35,20 @@ function contactOf(
   return { customerName, contactPhone };
 }
 
+/** Orders that arrive together share one look at each PIN code. It starts after they all came, so none sees old terms. */
+const areaFinderOf = oncePerContext(({ db }) =>
+  createBatcher((pincodes: string[]) => {
+    const areas = new Map([...new Set(pincodes)].map((pincode) => [pincode, findArea(db, pincode)]));
+    return Promise.all(pincodes.map((pincode) => areas.get(pincode)));
+  }),
+);
+
 async function destinationOf(
-  { db, clock }: Context,
+  context: Context,
   user: UserRow | undefined,
   { address, addressId }: CheckedPlaceOrder,
 ): Promise<{ area: Area; address: AddressSnapshot }> {
+  const { db, clock } = context;
   if (!address === !addressId) throw invalidInput('address', 'Give either an address or an addressId.');
   let given = address;
   if (addressId) {
@@ -58,7 +68,7 @@ async function destinationOf(
   }
   if (!given) throw new ApiError('not_found', 'We could not find that address.', { field: 'addressId' });
 
-  const area = await findArea(db, given.pincode);
+  const area = await areaFinderOf(context)(given.pincode);
   if (!area?.active) throw new ApiError('not_served', 'Not yet in your area.', { field: 'address.pincode' });
   if (!toKitchen(area.kitchen, clock.now()).takingOrders) {
     throw new ApiError('kitchen_closed', 'The kitchen is closed just now.');

@@ -1,8 +1,10 @@
 import { arrivalOnTheRoad, distanceMetres, ETA_REPUBLISH_MS, type LocationFix } from '@chicken-mutton/core';
+import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../accounts/callers';
 import { ApiError } from '../api-error';
 import { type Context, oncePerContext } from '../context';
 import { createBatcher } from '../db/batcher';
+import { isPostgres } from '../db/engine';
 import type { Database, RiderLocationRow } from '../db/tables';
 import { toIso } from '../moments';
 import { changeOrder } from '../orders/change-order';
@@ -19,24 +21,36 @@ interface Fix {
   position: { lat: number; lng: number; heading: number | null; at: number };
 }
 
-/** The update is also the check: the row exists only for this rider, and only while the order is picked up. */
-function storeFixes(database: Database, fixes: Fix[]): Promise<(RiderLocationRow | undefined)[]> {
-  return database.transaction().execute(async (db) => {
-    const stored = new Map<Fix, RiderLocationRow | undefined>();
+const tripKey = ({ orderId, riderId }: Pick<Fix, 'orderId' | 'riderId'>): string => `${riderId} ${orderId}`;
+
+function asRow({ orderId, riderId, position: { lat, lng, heading, at } }: Fix): RawBuilder<unknown> {
+  const reals = [lat, lng, heading].map((value) => sql`cast(${value} as double precision)`);
+  return sql`(${orderId}, ${riderId}, ${sql.join(reals)}, cast(${at} as bigint))`;
+}
+
+/**
+ * Stores each trip's newest fix, all in one statement.
+ * The update is also the check: the row exists only for this rider, and only while the order is picked up.
+ */
+async function storeFixes(db: Database, fixes: Fix[]): Promise<(RiderLocationRow | undefined)[]> {
+  const newest = new Map(fixes.toSorted((a, b) => a.position.at - b.position.at).map((fix) => [tripKey(fix), fix]));
+  const orderIds = fixes.map(({ orderId }) => orderId);
+  const trips = db
+    .selectFrom('riderLocations')
+    .select('orderId')
+    .where('orderId', 'in', orderIds)
     // Taking rows in one order keeps two processes from deadlocking.
-    for (const fix of fixes.toSorted((a, b) => a.orderId.localeCompare(b.orderId))) {
-      const trip = await db
-        .updateTable('riderLocations')
-        .set(fix.position)
-        .where('orderId', '=', fix.orderId)
-        .where('riderId', '=', fix.riderId)
-        .where((row) => row('at', 'is', null).or('at', '<=', fix.position.at))
-        .returningAll()
-        .executeTakeFirst();
-      stored.set(fix, trip);
-    }
-    return fixes.map((fix) => stored.get(fix));
-  });
+    .$if(isPostgres(db), (query) => query.orderBy('orderId').forUpdate());
+  const { rows } = await sql<RiderLocationRow>`
+    with fixes ("order", "rider", "newLat", "newLng", "newHeading", "newAt") as
+      (values ${sql.join([...newest.values()].map(asRow))})
+    update "riderLocations" set "lat" = "newLat", "lng" = "newLng", "heading" = "newHeading", "at" = "newAt"
+    from fixes
+    where "orderId" in ${trips} and "orderId" = "order" and "riderId" = "rider" and ("at" is null or "at" <= "newAt")
+    returning *`.execute(db);
+
+  const stored = new Map(rows.map((trip) => [newest.get(tripKey(trip)), trip]));
+  return fixes.map((fix) => stored.get(fix));
 }
 
 const storerOf = oncePerContext(({ db }) => createBatcher((fixes: Fix[]) => storeFixes(db, fixes), GATHER_MS));

@@ -4,11 +4,16 @@ import { Server } from 'socket.io';
 import { type Caller, identifyCaller } from '../accounts/callers';
 import { ApiError } from '../api-error';
 import type { Context } from '../context';
+import { createBatcher } from '../db/batcher';
 import { type Announcement, rooms } from './announcements';
 import { openRelay } from './relay';
 import { handleSocketEvents } from './socket-events';
 
-type SocketServer = Server<ClientEvents, ServerEvents, object, { caller: Caller }>;
+interface RelayEvents {
+  announcements(announcements: Announcement[]): void;
+}
+
+type SocketServer = Server<ClientEvents, ServerEvents, RelayEvents, { caller: Caller }>;
 
 function homeRooms(caller: Caller): string[] {
   if (caller.kind === 'anonymous') return [];
@@ -17,24 +22,25 @@ function homeRooms(caller: Caller): string[] {
   return [rooms.user(id), rooms.session(caller.tokenHash), ...(kitchenId ? [rooms.staff(kitchenId)] : [])];
 }
 
-function send(io: SocketServer, announcement: Announcement): void {
+/** Tells this process's own sockets. */
+function send({ local }: SocketServer, announcement: Announcement): void {
   switch (announcement.type) {
     case 'order': {
       const { kitchenId, message } = announcement;
-      io.to(rooms.order(message.orderId)).emit('status', message);
-      if (kitchenId) io.to(rooms.staff(kitchenId)).emit('queue', message);
+      local.to(rooms.order(message.orderId)).emit('status', message);
+      if (kitchenId) local.to(rooms.staff(kitchenId)).emit('queue', message);
       break;
     }
     case 'rider':
-      io.to(rooms.order(announcement.message.orderId)).emit('rider', announcement.message);
+      local.to(rooms.order(announcement.message.orderId)).emit('rider', announcement.message);
       break;
     case 'menu': {
       const { kitchenId } = announcement.message;
-      io.to([rooms.menu(kitchenId), rooms.staff(kitchenId)]).emit('menu', announcement.message);
+      local.to([rooms.menu(kitchenId), rooms.staff(kitchenId)]).emit('menu', announcement.message);
       break;
     }
     case 'disconnect':
-      io.in(announcement.room).disconnectSockets(true);
+      local.in(announcement.room).disconnectSockets(true);
   }
 }
 
@@ -54,6 +60,15 @@ export function attachSockets(app: FastifyInstance, context: Context): Context['
   const { DATABASE_URL } = context.settings;
   const relay = DATABASE_URL ? openRelay(DATABASE_URL, context.log, makeAppsCatchUp) : undefined;
   if (relay) io.adapter(relay.adapter);
+  // Announcements made together reach the other processes in one trip through the database.
+  const tellOtherProcesses = createBatcher(async (announcements: Announcement[]) => {
+    io.serverSideEmit('announcements', announcements);
+    return announcements;
+  });
+  io.on('announcements', (announcements) => announcements.forEach((announcement) => send(io, announcement)));
+
+  // Each socket would otherwise hold its HTTP request for as long as it lives.
+  io.engine.on('connection', (connection) => (connection.request = null));
 
   io.use(async (socket, next) => {
     const { token } = socket.handshake.auth;
@@ -74,5 +89,8 @@ export function attachSockets(app: FastifyInstance, context: Context): Context['
     await io.sockets.adapter.close();
     await relay?.close();
   });
-  return async (announcement) => send(io, announcement);
+  return async (announcement) => {
+    send(io, announcement);
+    if (relay) await tellOtherProcesses(announcement);
+  };
 }
