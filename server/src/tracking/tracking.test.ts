@@ -66,6 +66,22 @@ test("a position's time runs from the fix, and an older fix never replaces a new
   });
 });
 
+test("of fixes that arrive together, the newest from the order's own rider is kept", async () => {
+  const { server, order, share, current, takeTo } = await trackedOrder();
+  await takeTo(order.id, 'picked_up');
+  const stranger = await server.connect((await signIn(server, STAFF.secondRider)).token);
+
+  const replies = await Promise.all([
+    share({ ageMs: 9_000, lat: 18.51 }),
+    share({ ageMs: 1_000, lat: 18.53 }),
+    share({ ageMs: 5_000, lat: 18.52 }),
+    stranger.emitWithAck('rider.location', { orderId: order.id, lat: 18.4, lng: 73.86 }),
+  ]);
+
+  expect(replies.map(({ ok }) => ok)).toEqual([true, true, true, false]);
+  expect((await current()).riderLocation).toMatchObject({ lat: 18.53 });
+});
+
 test('the ETA stays put through small changes, moves when the rider is held up, and is never in the past', async () => {
   const { server, order, share, current, takeTo } = await trackedOrder();
   const { etaAt, version } = await takeTo(order.id, 'picked_up');
