@@ -1,4 +1,5 @@
 import { ApiError } from '../api-error';
+import { createBatcher } from '../db/batcher';
 import type { Database, UserRow } from '../db/tables';
 import { hashToken, TOKEN_PREFIX } from './tokens';
 
@@ -11,18 +12,34 @@ export function signedOut(): ApiError {
   return new ApiError('signed_out', 'Please sign in to continue.');
 }
 
+async function readSessionUsers(db: Database, tokenHashes: string[]): Promise<(UserRow | undefined)[]> {
+  const rows = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('tokenHash')
+    .where('tokenHash', 'in', tokenHashes)
+    .execute();
+  const users = new Map(rows.map(({ tokenHash, ...user }) => [tokenHash, user]));
+  return tokenHashes.map((tokenHash) => users.get(tokenHash));
+}
+
+const finders = new WeakMap<Database, (tokenHash: string) => Promise<UserRow | undefined>>();
+
+/** Requests that arrive together share one query. It starts after they all came, so a sign-out holds at once. */
+function findSessionUser(db: Database, tokenHash: string): Promise<UserRow | undefined> {
+  const find = finders.get(db) ?? createBatcher((tokenHashes: string[]) => readSessionUsers(db, tokenHashes));
+  finders.set(db, find);
+  return find(tokenHash);
+}
+
 /** Who holds this token. A dead account token throws; any other unknown token is simply nobody. */
 export async function identifyCaller(db: Database, token: string | undefined): Promise<Caller> {
   if (!token) return ANONYMOUS;
   const tokenHash = hashToken(token);
 
   if (token.startsWith(TOKEN_PREFIX.account)) {
-    const user = await db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .selectAll('users')
-      .where('tokenHash', '=', tokenHash)
-      .executeTakeFirst();
+    const user = await findSessionUser(db, tokenHash);
     if (!user) throw signedOut();
     return { kind: 'account', user, tokenHash };
   }
