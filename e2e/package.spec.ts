@@ -6,7 +6,7 @@ import { packageRoot } from '../server/src/package-root';
 import { startServerProcess } from '../server/src/testing/server-process';
 import { button, orderAsGuest } from './support/checkout-steps';
 import { chooseArea } from './support/profile-steps';
-import { expect, test } from './support/test';
+import { test } from './support/test';
 import { expectReached } from './support/tracking-steps';
 
 /** Installs what `npm pack` makes into `folder`, and gives the path of its command. */
