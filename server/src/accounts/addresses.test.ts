@@ -77,3 +77,13 @@ test("someone else's address is a 404, and stays as it was", async () => {
   expect(await bookOf(stranger)).toEqual([]);
   expect(await bookOf(owner)).toEqual([address]);
 });
+
+test('saving the same address again, as after a lost reply, keeps one', async () => {
+  const customer = await newCustomer();
+
+  const [first, retry] = await Promise.all([1, 2].map(() => customer.post('/addresses', flat('A'))));
+  await customer.post('/addresses', flat('A', { label: 'Work' }));
+
+  expect(retry.body).toEqual(first.body);
+  expect((await bookOf(customer)).map(({ label }) => label)).toEqual(['Home', 'Work']);
+});

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { type Address, type CheckedAddressInput, MAX_SAVED_ADDRESSES } from '@chicken-mutton/core';
 import { v7 as newId } from 'uuid';
 import { ApiError, notFound } from '../api-error';
@@ -40,6 +41,12 @@ async function makeDefault(db: Database, userId: string, id: string): Promise<vo
 export async function addAddress(db: Database, userId: string, input: CheckedAddressInput): Promise<Address> {
   const details = completeAddress(input, await findArea(db, input.pincode));
   return changeBook(db, userId, async (transaction, book) => {
+    // A retry after a lost reply must not save the address twice.
+    const saved = book.find((address) => isDeepStrictEqual(address, { ...address, ...details }));
+    if (saved) {
+      if (input.isDefault) await makeDefault(transaction, userId, saved.id);
+      return { ...saved, isDefault: input.isDefault || saved.isDefault };
+    }
     if (book.length >= MAX_SAVED_ADDRESSES) {
       throw new ApiError('too_many_addresses', `You can save ${MAX_SAVED_ADDRESSES} addresses. Delete one first.`);
     }
