@@ -19,12 +19,12 @@ import { baste, pour, swirl, type Gravy } from '../parts/gravies';
 import { bananaLeaf, napkin, planks, stone } from '../parts/grounds';
 import { chunk, flesh, leg, nalli, slashed } from '../parts/meats';
 import { chutney, limeHalf, limeWedge, naan, onionRing, onions, rotis, salan, sheermal } from '../parts/sides';
-import { bowl, brass, copper, glazed, karahi, steel, tray } from '../parts/vessels';
+import { bowl, brass, copper, glazed, handi, karahi, steel, tray } from '../parts/vessels';
 import { around, at, row, spread, sprinkle, sunk, times } from '../relief/layout';
 import { type Piece } from '../relief/scene';
 
 const goldenHaleem: Gravy = { colours: '#985c16 #c48c30 #dcb058', oil: '#c8680a', oiliness: 0.4, body: 0.45 };
-const darkHaleem: Gravy = { colours: '#80480f #b47c30 #d0a050', oil: '#c8740a', oiliness: 0.4, body: 0.5 };
+const darkHaleem: Gravy = { colours: '#4a2810 #7a4a22 #9c6c3a', oil: '#a04808', oiliness: 0.4, body: 0.5 };
 const korma: Gravy = { colours: '#bc7c28 #dca850 #ecc880', oil: '#d87c0c', oiliness: 0.6, body: 0.3 };
 const nihari: Gravy = { colours: '#481a06 #80380e #a85c1c', oil: '#942804', oiliness: 0.85, body: 0.12 };
 const paya: Gravy = { colours: '#8c4a0a #bc7418 #d89c30', oil: '#b84c06', oiliness: 0.8, body: 0.04 };
@@ -83,14 +83,13 @@ export const slowCooked: Record<string, Piece[]> = {
     at(-470, -295, 0, limeHalf),
     at(-465, 305, 0, onions),
     at(470, 305, 0, spread(2, 50, mintSprig)),
-    bowl(glazed('#f2e8d4', '#8a2c1c'), 420, 36),
-    pour(darkHaleem, 384, 92),
-    swirl(345, '#ac5004'),
-    sprinkle(190, 150, friedOnion),
-    spread(14, 200, cashew),
-    at(185, 175, -40, limeWedge),
-    at(-190, -130, 0, sprinkle(5, 45, coriander)),
-    spread(6, 240, mint),
+    handi(steel),
+    pour(darkHaleem, 372, 100),
+    swirl(335, '#c87810'),
+    sprinkle(150, 130, friedOnion),
+    at(0, 0, 30, around(3, 235, limeWedge)),
+    at(0, 0, 90, around(3, 225, sprinkle(6, 55, cashew))),
+    spread(8, 270, mint),
     mintSprig,
     sprinkle(36, 290, herbs),
   ],
