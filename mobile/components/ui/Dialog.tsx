@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows } from '@/constants/theme';
 import { classes } from './classes';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -59,14 +60,10 @@ export function Dialog({
               </Text>
               <IconButton icon={X} label="Close" color="muted" className="self-start" onPress={onClose} />
             </View>
-            <ScrollView
-              className="grow-0"
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-5 py-1"
-            >
+            <FormScroll className="grow-0" content={{ className: 'gap-3 px-5 py-1' }}>
               {message ? <Text color="muted">{message}</Text> : null}
               {children}
-            </ScrollView>
+            </FormScroll>
             {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
           </View>
         </View>

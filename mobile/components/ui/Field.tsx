@@ -1,7 +1,8 @@
-import { useId, useState, type ReactElement, type Ref } from 'react';
+import { useContext, useEffect, useId, useRef, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/constants/theme';
 import { classes } from './classes';
+import { FocusedField } from './FormScroll';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -27,11 +28,21 @@ export function Field({
   ...props
 }: FieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const box = useRef<View>(null);
+  const focusedFieldRef = useContext(FocusedField);
+  useEffect(() => {
+    if (!focused || !focusedFieldRef) return;
+    const own = box.current;
+    focusedFieldRef.current = own;
+    return () => {
+      if (focusedFieldRef.current === own) focusedFieldRef.current = null;
+    };
+  }, [focused, focusedFieldRef]);
   const messageId = useId();
   const message = error ?? hint;
   const border = error ? 'border-danger' : focused ? 'border-brand' : 'border-mist';
   return (
-    <View className={classes('gap-1.5', className)}>
+    <View ref={box} collapsable={false} className={classes('gap-1.5', className)}>
       <Text variant="label">{label}</Text>
       <View
         className={classes(

@@ -1,10 +1,11 @@
 import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
 import { classes } from './classes';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { PageTitle } from './PageTitle';
 import { ScreenStatusBar } from './ScreenStatusBar';
@@ -29,7 +30,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** `false` gives an unpadded area that fills the screen, for a list or a map. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** Uses a tablet's whole width instead of a centred column. */
   wide?: boolean;
   children: ReactNode;
@@ -45,7 +45,6 @@ export function Screen({
   banner,
   footer,
   scroll = true,
-  scrollRef,
   wide = false,
   children,
 }: ScreenProps): ReactElement {
@@ -90,19 +89,15 @@ export function Screen({
         <View className="flex-1" style={sides}>
           <View className={column}>{banner}</View>
           {scroll ? (
-            <ScrollView
-              ref={scrollRef}
+            <FormScroll
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow"
+              content={{
+                className: classes(column, 'grow gap-3 px-gutter pt-2'),
+                style: { paddingBottom: 24 + (footer ? 0 : bottomInset) },
+              }}
             >
-              <View
-                className={classes(column, 'grow gap-3 px-gutter pt-2')}
-                style={{ paddingBottom: 24 + (footer ? 0 : bottomInset) }}
-              >
-                {children}
-              </View>
-            </ScrollView>
+              {children}
+            </FormScroll>
           ) : (
             <View className={classes(column, 'flex-1')} style={{ paddingBottom: footer ? 0 : bottomInset }}>
               {children}
