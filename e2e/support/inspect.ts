@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 const NARROW = { width: 320, height: 640 };
@@ -38,9 +38,10 @@ async function seriousFaults(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
 }
 
-/** Checks the screen that shows `text`. Saves it at three widths if SCREENSHOTS names a folder. */
-export async function inspect(page: Page, name: string, text: string | RegExp) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+/** Checks the screen that shows `sign`. Saves it at three widths if SCREENSHOTS names a folder. */
+export async function inspect(page: Page, name: string, sign: string | RegExp | Locator) {
+  const shown = typeof sign === 'string' || sign instanceof RegExp ? page.getByText(sign) : sign;
+  await expect(shown.filter({ visible: true }).first()).toBeVisible();
   const folder = process.env.SCREENSHOTS;
   if (folder) {
     for (const size of [TABLET, PHONE, NARROW]) {

@@ -20,7 +20,7 @@ export const colors = {
   warning: '#B45309',
   'warning-tint': '#FEF3C7',
   danger: '#B91C1C',
-  'danger-tint': '#FEF2F2',
+  'danger-tint': '#FEE2E2',
   'non-veg': '#8A3B12',
   /** Maps. */
   land: '#F3EFE8',

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
@@ -11,15 +10,18 @@ import { StockList } from './menu/StockList';
 export function KitchenMenuScreen(): ReactElement {
   const { data: menu, error, refetch } = useMenu(useSession().user?.kitchenId);
   return (
-    <Screen title="Menu" subtitle={menu?.kitchen.name} banner={<KitchenAlerts onMenuTab />} scroll={false}>
+    <Screen
+      title="Menu"
+      subtitle={menu?.kitchen.name}
+      banner={<KitchenAlerts onMenuTab loaded={menu !== undefined} />}
+      scroll={!menu}
+    >
       {menu ? (
         <StockList menu={menu} />
       ) : error ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <View className="px-gutter pt-2">
-          <SkeletonCards label="Loading the menu" count={4} />
-        </View>
+        <SkeletonCards label="Loading the menu" count={4} />
       )}
     </Screen>
   );

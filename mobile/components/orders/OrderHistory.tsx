@@ -10,6 +10,7 @@ import { List } from '@/components/ui/List';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { errorText } from '@/lib/api/errors';
+import { useOnline } from '@/lib/api/online';
 import { useOrderHistory } from '@/lib/orders/hooks';
 import { useReorder } from '@/lib/reorder/hooks';
 import { formatDayAndClock } from '@/lib/time';
@@ -24,6 +25,7 @@ const NO_ANCHOR = { disabled: true };
 
 export function OrderHistory(): ReactElement {
   const { data: orders, error, refetch, fetchNextPage, hasNextPage, isFetching, ...history } = useOrderHistory();
+  const online = useOnline();
   const reordering = useReorder();
   const pictureOf = useOrderPicture();
   const [billId, setBillId] = useState<string>();
@@ -72,6 +74,15 @@ export function OrderHistory(): ReactElement {
   return (
     <>
       <OfflineBanner message="These are your saved orders. Reconnect to reorder." />
+      {online && history.isRefetchError && (
+        <Banner
+          compact
+          tone="warning"
+          title="This list may be out of date"
+          action={{ label: 'Try again', onPress: () => void refetch() }}
+          className="mx-gutter my-2"
+        />
+      )}
       <List
         data={orders}
         keyExtractor={({ id }) => id}

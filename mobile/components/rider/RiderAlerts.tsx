@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { useUnsent } from '@/lib/rider/outbox';
 import { askForLocation } from '@/lib/rider/permission';
+import { riderFeed } from '@/lib/rider/queue';
 import { useSharing } from '@/lib/rider/sharing';
 import type { DoorstepAction } from '@/store/rider-outbox';
 
@@ -29,8 +30,15 @@ export function LocationRefusedBanner({ title, className }: { title: string; cla
   );
 }
 
+interface RiderAlertsProps {
+  /** What a lost connection means on this screen. */
+  whenCutOff: string;
+  className: string;
+}
+
 /** What a rider must see on either screen. */
-export function RiderAlerts({ className }: { className: string }): ReactElement {
+export function RiderAlerts({ whenCutOff, className }: RiderAlertsProps): ReactElement {
+  const { data, isError } = riderFeed.useData();
   const unsent = useUnsent();
   const trouble = useSharing((state) => state.trouble);
   return (
@@ -45,7 +53,7 @@ export function RiderAlerts({ className }: { className: string }): ReactElement 
           className={className}
         />
       ) : (
-        <ConnectionBanner message="You can still confirm cash and deliveries." className={className} />
+        data && <ConnectionBanner failing={isError} message={whenCutOff} className={className} />
       )}
       {trouble === 'refused' && (
         <LocationRefusedBanner title="Your location is not being shared" className={className} />

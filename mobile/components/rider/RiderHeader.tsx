@@ -2,20 +2,23 @@ import { formatRupees, type RiderQueue } from '@chicken-mutton/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SignOutButton } from '@/components/staff/SignOutButton';
+import { classes } from '@/components/ui/classes';
+import { useShortScreen } from '@/components/ui/short-screen';
 import { Text } from '@/components/ui/Text';
 import { useOutbox } from '@/store/rider-outbox';
 import { useSession } from '@/store/session';
 import { listActions } from './RiderAlerts';
 
 function Figure({ label, value = '–' }: { label: string; value?: string }): ReactElement {
+  const short = useShortScreen();
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className="grow basis-32 rounded-card bg-ink-raised px-4 py-3"
+      className={classes('grow basis-32 rounded-card bg-ink-raised px-4', short ? 'py-1.5' : 'py-3')}
     >
-      <Text variant="display" color="white">
+      <Text variant={short ? 'heading' : 'display'} color="white">
         {value}
       </Text>
       <Text variant="label" weight="medium" color="mist">

@@ -1,7 +1,7 @@
 import type { AddressSnapshot, Order } from '@chicken-mutton/core';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { TripMap } from '@/components/map/TripMap';
 import { OrderLines } from '@/components/orders/OrderLines';
 import { Divider } from '@/components/ui/Card';
@@ -9,7 +9,8 @@ import { Chip } from '@/components/ui/Chip';
 import { classes } from '@/components/ui/classes';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useShortScreen } from '@/components/ui/short-screen';
+import { Skeleton, SkeletonCards } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation';
 import { useOwnPosition } from '@/lib/rider/fixes';
@@ -21,23 +22,18 @@ import { RiderAlerts } from './RiderAlerts';
 import { StopCard } from './StopCard';
 
 const PANEL_OVERLAP = 24;
-/** Below this height the map gives way to the address. */
-const SHORT_SCREEN = 720;
 
-function OwnMap({ order, door }: { order: Order; door: AddressSnapshot }): ReactElement {
-  const { height } = useWindowDimensions();
+interface OwnMapProps {
+  order: Order;
+  door: AddressSnapshot;
+  coveredBottom?: number;
+  className: string;
+}
+
+function OwnMap({ order, door, ...look }: OwnMapProps): ReactElement {
   const coords = useOwnPosition((state) => state.location?.coords);
   const rider = useMemo(() => (coords ? { lat: coords.latitude, lng: coords.longitude } : null), [coords]);
-  return (
-    <TripMap
-      kitchen={order.kitchen}
-      door={door}
-      rider={rider}
-      doorLabel="Customer"
-      coveredBottom={PANEL_OVERLAP}
-      className={classes('grow', height < SHORT_SCREEN ? 'min-h-[200px]' : 'min-h-[240px]')}
-    />
-  );
+  return <TripMap kitchen={order.kitchen} door={door} rider={rider} doorLabel="Customer" {...look} />;
 }
 
 function SharingNote(): ReactElement | null {
@@ -73,6 +69,8 @@ export function TripScreen(): ReactElement {
   const { shift, error } = useShift();
   const order = shift?.active.find((carried) => carried.id === id);
   const door = order?.addressSnapshot;
+  // Under a banner and the buttons, a map above the address would push it out of sight.
+  const addressFirst = useShortScreen();
 
   // Delivered or cancelled: the list says which.
   const over = useIsFocused() && shift !== undefined && !order;
@@ -86,7 +84,10 @@ export function TripScreen(): ReactElement {
         {!shift && error ? (
           <ErrorState error={error} onRetry={riderFeed.refresh} />
         ) : (
-          <SkeletonCards label="Loading the trip" count={1} />
+          <>
+            <Skeleton className="h-60" />
+            <SkeletonCards label="Loading the trip" count={1} />
+          </>
         )}
       </Screen>
     );
@@ -99,14 +100,20 @@ export function TripScreen(): ReactElement {
       back="/rider"
       headerTone="dark"
       scroll={false}
-      banner={<RiderAlerts className="mx-gutter my-1.5" />}
+      banner={<RiderAlerts whenCutOff="You can still confirm cash and deliveries." className="mx-gutter my-1.5" />}
       footer={<DoorstepButtons key={order.id} order={order} />}
     >
       <ScrollView tabIndex={0} contentContainerClassName="grow">
-        {door && <OwnMap key={order.id} order={order} door={door} />}
-        <View className="gap-3 rounded-t-sheet bg-white p-gutter" style={{ marginTop: door ? -PANEL_OVERLAP : 0 }}>
+        {door && !addressFirst && (
+          <OwnMap key={order.id} order={order} door={door} coveredBottom={PANEL_OVERLAP} className="min-h-60 grow" />
+        )}
+        <View
+          className={classes('gap-3 bg-white p-gutter', addressFirst ? 'grow' : 'rounded-t-sheet')}
+          style={{ marginTop: door && !addressFirst ? -PANEL_OVERLAP : 0 }}
+        >
           {shift && shift.active.length > 1 && <OtherStops orders={shift.active} currentId={order.id} />}
           {door && <StopCard order={order} door={door} />}
+          {door && addressFirst && <OwnMap key={order.id} order={order} door={door} className="h-56 rounded-card" />}
           <SharingNote />
           <Divider />
           <OrderLines lines={order.lines} />

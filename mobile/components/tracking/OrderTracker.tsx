@@ -6,6 +6,7 @@ import { OrderBill } from '@/components/orders/OrderBill';
 import { UnpaidOrderPanel } from '@/components/payment/UnpaidOrderPanel';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { Skeleton, SkeletonCards } from '@/components/ui/Skeleton';
 import { useNotificationOffer } from '@/lib/notifications/hooks';
 import { awaitsPayment, refundOf } from '@/lib/tracking/story';
 import { CancelOrder } from './CancelOrder';
@@ -31,6 +32,19 @@ function NotificationOffer(): ReactElement | null {
       message="Hear about each step while the app is running."
       action={{ label: 'Allow notifications', onPress: ask }}
     />
+  );
+}
+
+export function TrackerSkeleton(): ReactElement {
+  const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  return (
+    <View className="flex-row gap-4">
+      <View className="flex-1 gap-3">
+        <Skeleton className="h-40" />
+        <SkeletonCards label="Loading your order" count={2} />
+      </View>
+      {sideBySide && <Skeleton className="flex-1" />}
+    </View>
   );
 }
 

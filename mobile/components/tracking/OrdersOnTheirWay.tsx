@@ -6,7 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useServerNow } from '@/lib/api/clock';
-import { useUnsettledOrders } from '@/lib/orders/hooks';
+import { useReconnecting } from '@/lib/live/hooks';
+import { useOrder, useUnsettledOrders } from '@/lib/orders/hooks';
 import { formatClock } from '@/lib/time';
 import { openTracking } from '@/lib/tracking/open';
 import { arrivalOf, awaitsPayment, storyOf } from '@/lib/tracking/story';
@@ -20,7 +21,9 @@ function nextFor(order: Order, now: number): string {
 
 function OrderCard({ order }: { order: Order }): ReactElement {
   const { title } = storyOf(order);
-  const next = nextFor(order, useServerNow(5_000));
+  const now = useServerNow(5_000);
+  const cutOff = useReconnecting(useOrder(order.id, { enabled: false }).isError);
+  const next = cutOff ? 'May be out of date' : nextFor(order, now);
   return (
     <Tappable
       aria-label={`Track order ${order.number}: ${title}. ${next} · #${order.number}`}

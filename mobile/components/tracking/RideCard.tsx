@@ -7,6 +7,7 @@ import { TripMap } from '@/components/map/TripMap';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
+import { useShortScreen } from '@/components/ui/short-screen';
 import { Text } from '@/components/ui/Text';
 import { useServerNow } from '@/lib/api/clock';
 import { callNumber } from '@/lib/device/links';
@@ -43,6 +44,7 @@ function RiderRow({ order }: { order: Order }): ReactElement {
 /** The map and the rider, for an order that has been picked up. With `fill`, it takes all the height there is. */
 export function RideCard({ order, door, fill }: { order: Order; door: Point; fill: boolean }): ReactElement {
   const stale = isFixStale(order, useServerNow(1_000));
+  const height = useShortScreen() ? 'h-56' : 'h-[340px]';
   return (
     <Card flush className={fill ? 'flex-1' : undefined}>
       <TripMap
@@ -52,7 +54,7 @@ export function RideCard({ order, door, fill }: { order: Order; door: Point; fil
         rider={order.riderLocation}
         earlier={trailOf(order.id)}
         stale={stale}
-        className={fill ? 'flex-1' : 'h-[340px]'}
+        className={fill ? 'flex-1' : height}
       />
       <RiderRow order={order} />
     </Card>

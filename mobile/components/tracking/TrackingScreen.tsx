@@ -10,7 +10,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton, SkeletonCards } from '@/components/ui/Skeleton';
 import { refusalOf } from '@/lib/api/errors';
 import { useConfig } from '@/lib/config';
 import { resetTo } from '@/lib/navigation';
@@ -21,7 +20,7 @@ import { awaitsPayment } from '@/lib/tracking/story';
 import { useOrderToken } from '@/store/guest-orders';
 import { useSession } from '@/store/session';
 import { DemoCrewButton } from './DemoCrewButton';
-import { OrderTracker } from './OrderTracker';
+import { OrderTracker, TrackerSkeleton } from './OrderTracker';
 
 const openHelp = (): void => router.push('/help');
 
@@ -44,7 +43,7 @@ function TrackingLost(): ReactElement {
   );
 }
 
-function OrderScreen({ order }: { order: Order }): ReactElement {
+function OrderScreen({ order, failing }: { order: Order; failing: boolean }): ReactElement {
   const playable = useConfig().data?.mode === 'demo' && !awaitsPayment(order);
   const action = hasEnded(order.status) ? (
     <Button label="Back to the menu" onPress={() => resetTo('/home')} />
@@ -59,7 +58,7 @@ function OrderScreen({ order }: { order: Order }): ReactElement {
       wide
       scroll={false}
       actions={<IconButton icon={CircleQuestionMark} label="Help" variant="white" onPress={openHelp} />}
-      banner={!isSettled(order) && <ConnectionBanner message="This is the last we heard of your order." />}
+      banner={!isSettled(order) && <ConnectionBanner failing={failing} message="This is the last we heard." />}
       footer={action && <View className="w-full max-w-dialog gap-2 self-center">{action}</View>}
     >
       <OrderTracker order={order} />
@@ -74,18 +73,15 @@ export function TrackingScreen(): ReactElement {
   const { data: order, error, refetch, isFetching } = useOrder(id);
   const lost = !id || token === null || refusalOf(error, 'not_found') || refusalOf(error, 'invalid_input');
 
-  if (order && !lost) return <OrderScreen key={order.id} order={order} />;
+  if (order && !lost) return <OrderScreen key={order.id} order={order} failing={error !== null} />;
   return (
-    <Screen title="Your order" back>
+    <Screen title="Your order" back wide>
       {lost ? (
         <TrackingLost />
       ) : error ? (
         <ErrorState error={error} onRetry={refetch} retrying={isFetching} />
       ) : (
-        <>
-          <Skeleton className="h-40" />
-          <SkeletonCards label="Loading your order" count={2} />
-        </>
+        <TrackerSkeleton />
       )}
     </Screen>
   );

@@ -24,6 +24,8 @@ interface BannerProps {
   title?: string;
   message?: string;
   action?: { label: string; onPress: () => void };
+  /** Puts the action beside the text, for where several can be up at once. */
+  compact?: boolean;
   children?: ReactNode;
   className?: string;
 }
@@ -34,18 +36,34 @@ export function Banner({
   title,
   message,
   action,
+  compact = false,
   children,
   className,
 }: BannerProps): ReactElement {
   const { ground, color } = tones[tone];
+  const link = action && (
+    <Tappable
+      onPress={action.onPress}
+      className={classes('min-h-target justify-center', compact ? 'max-w-[45%]' : '-mb-3 -mt-1.5 self-start pr-4')}
+    >
+      <Text weight="bold" color={color} className="underline">
+        {action.label}
+      </Text>
+    </Tappable>
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live={tone === 'danger' ? 'assertive' : 'polite'}
-      className={classes('flex-row gap-2.5 rounded-control px-3.5 py-3', ground, className)}
+      className={classes(
+        'flex-row gap-2.5 rounded-control px-3.5',
+        compact ? 'min-h-target items-center' : 'py-3',
+        ground,
+        className,
+      )}
     >
       <Icon icon={icon} color={color} />
-      <View className="flex-1 gap-0.5">
+      <View className={classes('flex-1 gap-0.5', compact && 'py-1.5')}>
         {title ? (
           <Text weight="bold" color={color}>
             {title}
@@ -53,14 +71,9 @@ export function Banner({
         ) : null}
         {message ? <Text color={title ? 'ink' : color}>{message}</Text> : null}
         {children}
-        {action && (
-          <Tappable onPress={action.onPress} className="-mb-3 -mt-1.5 min-h-target justify-center self-start pr-4">
-            <Text weight="bold" color={color} className="underline">
-              {action.label}
-            </Text>
-          </Tappable>
-        )}
+        {!compact && link}
       </View>
+      {compact && link}
     </View>
   );
 }

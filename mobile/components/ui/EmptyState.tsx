@@ -15,7 +15,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone = 'brand', action }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center px-6 py-10">
+    <View className="grow items-center justify-center px-6 py-6">
       <IconTile icon={icon} tone={tone} large />
       <Text variant="title" level={2} className="mt-5 text-center">
         {title}

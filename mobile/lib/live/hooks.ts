@@ -1,4 +1,4 @@
-import type { ServerEvents } from '@chicken-mutton/core';
+import { LIVE_REFETCH_MS, type ServerEvents } from '@chicken-mutton/core';
 import { useEffect, useRef, useState } from 'react';
 import { useOnline } from '@/lib/api/online';
 import { joinLive, useLiveStates, type LiveState } from './connection';
@@ -6,6 +6,7 @@ import type { Send } from './socket';
 
 // A blip that mends itself within this time is not worth a banner.
 const BANNER_DELAY_MS = 1_500;
+const CATCH_UP_MS = 5_000;
 
 interface LiveOptions {
   /** An account or guest token, or null to watch a menu. Users of one token share a connection. */
@@ -38,11 +39,25 @@ export function useLive(options: LiveOptions): LiveState {
   return useLiveStates(({ states }) => states.get(token) ?? 'connecting');
 }
 
-/** True once the server, or any live connection to it, has been out of reach for a moment. */
-export function useReconnecting(): boolean {
+/**
+ * Refetches what a live screen shows, since events can be lost, and sooner while the last fetch has failed. Not
+ * `refetchInterval`, which every event would restart. It runs in the background too, for the bell and notifications.
+ */
+export function useRefetchTimer(refetch: () => unknown, failing: boolean): void {
+  useEffect(() => {
+    const timer = setInterval(() => void refetch(), failing ? CATCH_UP_MS : LIVE_REFETCH_MS);
+    return () => clearInterval(timer);
+  }, [refetch, failing]);
+}
+
+/**
+ * True once the server, or any live connection to it, has been out of reach for a moment. `failing` is for a screen
+ * whose last fetch failed: a server that has lost its database keeps its sockets open.
+ */
+export function useReconnecting(failing = false): boolean {
   const online = useOnline();
   const dropped = useLiveStates(({ states }) => [...states.values()].includes('reconnecting'));
-  const down = dropped || !online;
+  const down = dropped || !online || failing;
   const [lasting, setLasting] = useState(false);
   useEffect(() => {
     if (!down) return;

@@ -1,7 +1,7 @@
-import { hasEnded, LIVE_REFETCH_MS, type Order, type StatusMessage } from '@chicken-mutton/core';
+import { hasEnded, type Order, type StatusMessage } from '@chicken-mutton/core';
 import { queryOptions, replaceEqualDeep, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useLive } from '@/lib/live/hooks';
+import { useLive, useRefetchTimer } from '@/lib/live/hooks';
 import { queryClient } from '@/lib/query-client';
 import { accountToken, useSession } from '@/store/session';
 import { coalesce, pause } from './coalesce';
@@ -84,6 +84,8 @@ export function createOrderFeed<Data extends { orders: Order[] }>(rules: FeedRul
     if (!data) return;
     const orders = withNews(data.orders, news);
     reportLosses(orders);
+    // Setting data clears the error, though the list still lacks whatever the failed fetch was for.
+    if (queryClient.getQueryState(queryKey)?.error) refresh();
     queryClient.setQueryData<Data>(queryKey, { ...data, orders });
   }
 
@@ -93,20 +95,18 @@ export function createOrderFeed<Data extends { orders: Order[] }>(rules: FeedRul
     if (rules.needsFetch(message, held)) refresh();
   }
 
+  const useData = (): UseQueryResult<Data> => useQuery({ ...query, refetchOnMount: false });
+
   return {
     current,
     tell,
     refresh,
-    useData: () => useQuery({ ...query, refetchOnMount: false }),
+    useData,
     useSync() {
       const { token } = useSession();
       useLive({ token, onConnect: refresh, on: { queue: hear } });
-      // A timer of its own: the query's would start again at every event, and so never fire in a rush.
-      useEffect(() => {
-        refresh();
-        const timer = setInterval(refresh, LIVE_REFETCH_MS);
-        return () => clearInterval(timer);
-      }, []);
+      useEffect(() => refresh(), []);
+      useRefetchTimer(refresh, useData().isRefetchError);
     },
   };
 }

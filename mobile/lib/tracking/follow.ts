@@ -1,8 +1,8 @@
-import { GUEST_DATA_LIFETIME_MS, LIVE_REFETCH_MS } from '@chicken-mutton/core';
+import { GUEST_DATA_LIFETIME_MS } from '@chicken-mutton/core';
 import { useEffect } from 'react';
 import { serverNow } from '@/lib/api/clock';
 import { refusalOf } from '@/lib/api/errors';
-import { useLive } from '@/lib/live/hooks';
+import { useLive, useRefetchTimer } from '@/lib/live/hooks';
 import { amendOrder, dropOrder, knownOrder, refetchOrder } from '@/lib/orders/cache';
 import { useOrder } from '@/lib/orders/hooks';
 import { withRiderFix, withStatus } from '@/lib/orders/merge';
@@ -32,11 +32,7 @@ export function useFollowOrder(orderId: string): void {
     },
   });
 
-  // Not `refetchInterval`, which every rider event would restart. It runs in the background too, for notifications.
-  useEffect(() => {
-    const timer = setInterval(() => void refetch(), LIVE_REFETCH_MS);
-    return () => clearInterval(timer);
-  }, [refetch]);
+  useRefetchTimer(refetch, error !== null);
 
   useEffect(() => {
     if (state === 'refused') void refetch();

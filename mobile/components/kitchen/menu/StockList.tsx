@@ -50,12 +50,10 @@ export function StockList({ menu }: { menu: Menu }): ReactElement {
       />
     );
 
-  return (
+  // They scroll with the dishes: pinned under the alerts, they would leave a small phone no room for the list.
+  const controls = (
     <>
       <View className="gap-2 px-gutter">
-        {failures ? (
-          <Banner tone="danger" message={failures} action={{ label: 'Dismiss', onPress: switches.dismissFailures }} />
-        ) : null}
         <OpenSwitch kitchen={menu.kitchen} open={switches.isOpen} disabled={!online} onChange={switches.setOpen} />
         <SearchField label="Search dishes" value={query} onChangeText={setQuery} />
       </View>
@@ -77,6 +75,20 @@ export function StockList({ menu }: { menu: Menu }): ReactElement {
           ))}
         </ScrollView>
       </View>
+    </>
+  );
+
+  return (
+    <>
+      {failures ? (
+        <Banner
+          compact
+          className="mx-gutter mb-2"
+          tone="danger"
+          message={failures}
+          action={{ label: 'Dismiss', onPress: switches.dismissFailures }}
+        />
+      ) : null}
       <List
         ref={list}
         data={found.filter((dish) => isOn(shelf, dish))}
@@ -89,6 +101,7 @@ export function StockList({ menu }: { menu: Menu }): ReactElement {
             onChange={(available) => switches.setAvailable(dish, available)}
           />
         )}
+        ListHeaderComponent={controls}
         ListEmptyComponent={empty}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
