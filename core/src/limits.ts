@@ -1,6 +1,7 @@
 const MINUTE = 60_000;
 
 export const MAX_LINE_QTY = 10;
+export const QTY_OUT_OF_RANGE = `Order from 1 to ${MAX_LINE_QTY} of each portion.`;
 export const MAX_CART_LINES = 20;
 export const MAX_OPEN_CASH_ORDERS = 5;
 export const MAX_SAVED_ADDRESSES = 20;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FIELDS } from '../fields';
-import { MAX_CART_LINES, MAX_LINE_QTY, MAX_PREP_MINUTES } from '../limits';
+import { MAX_CART_LINES, MAX_LINE_QTY, MAX_PREP_MINUTES, QTY_OUT_OF_RANGE } from '../limits';
 import { ORDER_STATUSES } from '../status';
 import { CATEGORIES, PAYMENT_METHODS, PAYMENT_STATUSES, PORTIONS } from '../vocabulary';
 import { addressInputSchema, addressSnapshotSchema } from './addresses';
@@ -80,12 +80,14 @@ export const orderSchema = z.object({
 });
 export type Order = z.infer<typeof orderSchema>;
 
-const QTY_RANGE = `Order from 1 to ${MAX_LINE_QTY} of each portion.`;
-
 export const placeOrderSchema = z.object({
   lines: z
     .array(
-      z.object({ dishId: idSchema, portion: portionName, qty: z.int().min(1, QTY_RANGE).max(MAX_LINE_QTY, QTY_RANGE) }),
+      z.object({
+        dishId: idSchema,
+        portion: portionName,
+        qty: z.int().min(1, QTY_OUT_OF_RANGE).max(MAX_LINE_QTY, QTY_OUT_OF_RANGE),
+      }),
     )
     .min(1, 'Your cart is empty.')
     .max(MAX_CART_LINES, `An order holds up to ${MAX_CART_LINES} lines.`),

@@ -7,6 +7,7 @@ import {
   isSameLine,
   lineFor,
   MAX_LINE_QTY,
+  QTY_OUT_OF_RANGE,
   shortfallPaise,
 } from '@chicken-mutton/core';
 import { ApiError, invalidInput } from '../api-error';
@@ -22,7 +23,7 @@ function mergeRepeats(wanted: WantedLine[]): WantedLine[] {
     const held = merged.find((other) => isSameLine(other, line));
     if (!held) merged.push({ ...line });
     else if ((held.qty += line.qty) > MAX_LINE_QTY) {
-      throw invalidInput('lines', `Order from 1 to ${MAX_LINE_QTY} of each portion.`);
+      throw invalidInput('lines', QTY_OUT_OF_RANGE);
     }
   }
   return merged;
