@@ -1,5 +1,6 @@
 import type { Cart, Coverage, SignedIn } from '@chicken-mutton/core';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
+import { Agent } from 'node:http';
 import path from 'node:path';
 import { phone } from './phone';
 import type { ScriptedSocket } from './scripted-socket';
@@ -42,6 +43,8 @@ export async function bootApp(server: TestServer, { account, area, cart, guestTo
   await closeApp();
   process.env.EXPO_PUBLIC_API_URL = server.phoneUrl;
   jest.resetModules();
+  // On Node's shared agent a launch would inherit the last one's open sockets, and each copy of axios adds listeners.
+  appModule('axios').defaults.httpAgent = new Agent({ keepAlive: true, timeout: 5_000 });
   if (account) await appModule('@/store/session').useAccount.save({ account });
   if (area) await appModule('@/store/area').useAreaStore.save({ area });
   if (cart) await appModule('@/store/cart').useCart.save(cart);
