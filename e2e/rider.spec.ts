@@ -117,7 +117,7 @@ test.describe('with no signal', () => {
     await expect(page.getByText(`cash for #${order.number}, delivery for #${order.number}`)).toBeVisible();
     await expect(page.getByRole('group', { name: 'Cash in hand: ₹450' })).toBeVisible();
     await page.getByRole('button', { name: 'Sign out' }).click();
-    await expect(page.getByRole('dialog')).toContainText('lost if you sign out now');
+    await expect(page.getByRole('dialog')).toContainText('nothing is sent until you sign in again');
     await page.getByRole('button', { name: 'Stay' }).click();
     expect(await asCustomerSees()).toMatchObject({ status: 'picked_up', paymentStatus: 'cod_due' });
 

@@ -1,6 +1,6 @@
 import type { Role } from '@chicken-mutton/core';
 import { router, type Href } from 'expo-router';
-import { rewindBrowserHistory } from './device/browser-history';
+import { inHistorySteps, rewindBrowserHistory } from './device/browser-history';
 
 export const HOME_OF: Record<Role, Href> = { customer: '/home', kitchen: '/kitchen', rider: '/rider' };
 
@@ -16,8 +16,17 @@ export function resetTo(href: Href): void {
   router.replace(href);
 }
 
+/** Leaves only Home in the stack, and then runs `open`. */
+export function fromHome(open: () => void): void {
+  inHistorySteps(() => resetTo('/home'), open);
+}
+
+let lastStart = Promise.resolve();
+
 /** As `resetTo`, and from any tab back then leaves the app. For when the person using it changes. */
-export async function startAfreshAt(href: Href): Promise<void> {
-  await rewindBrowserHistory();
-  resetTo(href);
+export function startAfreshAt(href: Href): Promise<void> {
+  // A browser tab that wakes can hear of a sign-out and a sign-in at once, and two rewinds must not overlap.
+  const start = lastStart.then(rewindBrowserHistory).then(() => resetTo(href));
+  lastStart = start.catch(() => undefined);
+  return start;
 }

@@ -9,7 +9,7 @@ import {
 } from '@chicken-mutton/core';
 import { createDeviceStore } from './device-store';
 
-export const useCart = createDeviceStore<Cart>('cart', EMPTY_CART, { acrossTabs: true });
+export const useCart = createDeviceStore<Cart>('cart', EMPTY_CART);
 
 /** Adds as much as fits, and names the limit that held anything back. */
 export function addCartLine(kitchenId: string, line: CartLine): CartLimit | undefined {

@@ -1,6 +1,6 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { DeviceProblem } from '@/lib/api/errors';
-import { plainStorage } from '@/lib/storage/plain';
+import { lastingStorage, plainStorage } from '@/lib/storage/plain';
 import { secureStorage } from '@/lib/storage/secure';
 import { showToast } from './toast';
 
@@ -10,13 +10,19 @@ export type DeviceStore<State> = UseBoundStore<StoreApi<State>> & {
   useLoaded(): boolean;
   /** As `setState`, but resolves once the change is on the device, and rejects if it could not be written. */
   save(change: Partial<State> | ((state: State) => Partial<State>)): Promise<void>;
+  /** The state as it stands at the call, even if the store has not loaded yet or is emptied straight afterwards. */
+  snapshot(): Promise<State>;
+  /** Calls back once a change that another browser tab stored has been taken in. */
+  onOtherTab(listener: Listener<State>): void;
 };
+
+type Listener<State> = (state: State, previous: State) => void;
 
 interface Options {
   /** In the keychain, for tokens. */
   secure?: boolean;
-  /** Takes in what other browser tabs store, so that a change here builds on theirs and does not overwrite it. */
-  acrossTabs?: boolean;
+  /** Outlives signing out, so it must hold nothing personal. */
+  lasting?: boolean;
 }
 
 // What users have stored must open in every later release. A field may be added, as it takes its initial value; any
@@ -35,18 +41,24 @@ function decode(text: string | null): object | undefined {
   }
 }
 
-/** A zustand store of plain data that survives a restart and is emptied at sign-out. */
+/**
+ * A zustand store of plain data that survives a restart and is emptied at sign-out. It takes in what other browser
+ * tabs store, so that a change here builds on theirs and does not overwrite it.
+ */
 export function createDeviceStore<State extends object>(
   name: string,
   initial: State,
-  { secure = false, acrossTabs = false }: Options = {},
+  { secure = false, lasting = false }: Options = {},
 ): DeviceStore<State> {
-  const storage = secure ? secureStorage : plainStorage;
+  const storage = secure ? secureStorage : lasting ? lastingStorage : plainStorage;
   const store = create<State>(() => initial);
   const useProgress = create(() => ({ loaded: false }));
   let reading: Promise<void> | undefined;
   let writing = Promise.resolve();
   let alreadyStored: State | undefined;
+  const tabListeners: Listener<State>[] = [];
+
+  const stored = async (): Promise<State> => ({ ...initial, ...decode(await storage.getItem(name)) });
 
   function adopt(state: State): void {
     alreadyStored = state;
@@ -55,7 +67,7 @@ export function createDeviceStore<State extends object>(
 
   async function read(): Promise<void> {
     try {
-      adopt({ ...initial, ...decode(await storage.getItem(name)) });
+      adopt(await stored());
       useProgress.setState({ loaded: true });
     } catch {
       reading = undefined;
@@ -73,22 +85,30 @@ export function createDeviceStore<State extends object>(
     writing.catch(() => showToast(NOT_SAVED, 'danger'));
   });
 
-  stores.set(name, {
-    async reset() {
-      adopt({ ...initial });
-      await Promise.allSettled([reading, writing]);
-      adopt({ ...initial });
-    },
-  });
+  async function follow(): Promise<void> {
+    const previous = store.getState();
+    await read();
+    for (const listener of tabListeners) listener(store.getState(), previous);
+  }
+
+  async function reset(): Promise<void> {
+    adopt({ ...initial });
+    await Promise.allSettled([reading, writing]);
+    adopt({ ...initial });
+  }
+
+  if (!lasting) stores.set(name, { reset });
   // Web pages are rendered once at build time, where there is no storage.
   if (typeof window !== 'undefined') {
     load().catch(() => undefined);
-    if (acrossTabs) storage.watch?.(name, () => void read().catch(() => undefined));
+    storage.watch?.(name, () => void follow().catch(() => undefined));
   }
 
   return Object.assign(store, {
     load,
     useLoaded: () => useProgress((progress) => progress.loaded),
+    snapshot: async () => (useProgress.getState().loaded ? store.getState() : stored()),
+    onOtherTab: (listener: Listener<State>) => void tabListeners.push(listener),
     async save(change: Parameters<DeviceStore<State>['save']>[0]) {
       await load();
       store.setState(change);
@@ -97,8 +117,8 @@ export function createDeviceStore<State extends object>(
   });
 }
 
-/** Empties every store, in memory at once and then on the device. */
-export async function clearDeviceStores(): Promise<void> {
-  await Promise.all([...stores.values()].map((store) => store.reset()));
+/** Empties every store, in memory at once and on the device when `rescue` has ended. */
+export async function clearDeviceStores(rescue?: Promise<unknown>): Promise<void> {
+  await Promise.allSettled([rescue, ...[...stores.values()].map((store) => store.reset())]);
   await Promise.all([secureStorage.clear(), plainStorage.clear()]);
 }

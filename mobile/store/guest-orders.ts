@@ -5,7 +5,7 @@ import { accountToken, useSession } from './session';
 export const useGuestOrders = createDeviceStore<{ tokens: Record<string, string> }>(
   'guest-orders',
   { tokens: {} },
-  { secure: true, acrossTabs: true },
+  { secure: true },
 );
 
 export function rememberGuestOrder(orderId: string, token: string): Promise<void> {
@@ -21,6 +21,10 @@ export function forgetGuestOrder(orderId: string): Promise<void> {
 // The id can come from a link, so it must not find inherited properties such as "constructor".
 function guestToken(tokens: Record<string, string>, orderId: string): string | undefined {
   return Object.hasOwn(tokens, orderId) ? tokens[orderId] : undefined;
+}
+
+export function holdsGuestOrder(orderId: string): boolean {
+  return guestToken(useGuestOrders.getState().tokens, orderId) !== undefined;
 }
 
 /** The token that opens an order: its guest token if this device holds one, or else the account's. */

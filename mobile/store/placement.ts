@@ -18,11 +18,25 @@ export interface UnpaidOrder {
   openedPayment?: string;
 }
 
-/** The order that this device's cart is becoming. While there is one, Checkout cannot start another. */
-export const usePlacement = createDeviceStore<{ unanswered: UnansweredOrder | null; unpaid: UnpaidOrder | null }>(
-  'placement',
-  { unanswered: null, unpaid: null },
-);
+/** The payment of an order that was called off after its page had been opened. The customer may have paid anyway. */
+export interface LeftPayment {
+  orderId: string;
+  providerOrderId: string;
+  leftAt: number;
+}
+
+interface Placement {
+  unanswered: UnansweredOrder | null;
+  unpaid: UnpaidOrder | null;
+  leftPayments: LeftPayment[];
+}
+
+/** The order that this device's cart is becoming. While one is unanswered or unpaid, Checkout cannot start another. */
+export const usePlacement = createDeviceStore<Placement>('placement', {
+  unanswered: null,
+  unpaid: null,
+  leftPayments: [],
+});
 
 /** Why the last try did not end with an order at the kitchen. */
 export type Setback = { error: unknown } | { title: string; message: string; tone: 'danger' | 'neutral' };
@@ -34,11 +48,27 @@ interface Progress {
   setback: Setback | null;
   /** The order whose payment sheet is open. */
   payingFor: string | null;
+  /** An unpaid order whose end another browser tab has stored, and this one has yet to show. */
+  endedElsewhere: UnpaidOrder | null;
 }
 
-export const NO_PROGRESS: Progress = { sending: null, silences: 0, setback: null, payingFor: null };
+export const NO_PROGRESS: Progress = {
+  sending: null,
+  silences: 0,
+  setback: null,
+  payingFor: null,
+  endedElsewhere: null,
+};
 
 export const useProgress = create<Progress>(() => NO_PROGRESS);
+
+/** The browser tab that sent an order waits for its answer, so the others start at the longest backoff. */
+const HEAD_START_SILENCES = 4;
+
+usePlacement.onOtherTab(({ unanswered, unpaid }, previous) => {
+  if (unanswered && !previous.unanswered) useProgress.setState({ silences: HEAD_START_SILENCES, setback: null });
+  if (previous.unpaid && !unpaid) useProgress.setState({ endedElsewhere: previous.unpaid });
+});
 
 export function clearSetback(): void {
   useProgress.setState({ setback: null });

@@ -2,11 +2,13 @@ import type { SignedIn, User } from '@chicken-mutton/core';
 import { create } from 'zustand';
 import { createDeviceStore } from './device-store';
 
-export const useAccount = createDeviceStore<{ account: SignedIn | null }>(
-  'account',
-  { account: null },
-  { secure: true },
-);
+interface Account {
+  account: SignedIn | null;
+  /** When deleting the account was last asked for, while the server has not answered. */
+  deletionSentAt?: number;
+}
+
+export const useAccount = createDeviceStore<Account>('account', { account: null }, { secure: true });
 
 /** Whether what the device remembers has been read yet, or why it could not be. */
 export const useStartUp = create<{ done: boolean; error?: unknown }>(() => ({ done: false }));

@@ -13,8 +13,8 @@ async function start() {
     if (!message) throw new Error('The test server stopped.');
     return message[0];
   };
-  const command = async (message: object) => {
-    child.send(message);
+  const command = async (name: string, input?: unknown) => {
+    child.send({ name, input });
     await reply();
   };
 
@@ -38,8 +38,12 @@ async function start() {
       return (await as().post<SignedIn>('/auth/otp/verify', { phone, code: demoCode, name })).data;
     },
     /** Moves the server's clock ahead, and does the work that fell due. The app learns the time from its next reply. */
-    advance: (advanceMs: number) => command({ advanceMs }),
-    restart: () => command({}),
+    advance: (ms: number) => command('advance', ms),
+    restart: () => command('restart'),
+    /** Changes a city's terms without a word to the app. */
+    changeArea: (city: string, change: object) => command('changeArea', [city, change]),
+    /** Until the next restart, payments go to a provider with its own page, which gives this answer for each. */
+    useProvider: (status: 'pending' | 'captured' | 'down') => command('useProvider', status),
     async close() {
       signal.close();
       child.disconnect();

@@ -1,4 +1,4 @@
-import { lineFor } from '@chicken-mutton/core';
+import { lineFor, PAYMENT_WINDOW_MS } from '@chicken-mutton/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, type } from '@/testing/actions';
 import { appModule, closeApp, launchApp } from '@/testing/app';
@@ -122,4 +122,107 @@ test('an order whose key cannot be stored is not sent', async () => {
   await press(/^Place order/);
   await screen.findByText('Your order was not placed');
   expect(await ticketsFor('Full Phone')).toEqual([]);
+});
+
+describe('terms that changed unseen', () => {
+  let pune;
+  beforeAll(async () => void (pune = await server.coverage()));
+  afterEach(() => server.changeArea('Pune', { kitchenId: pune.kitchenId, minOrderPaise: pune.minOrderPaise }));
+
+  test('a higher minimum, then another kitchen, each refuse the order and show the way forward', async () => {
+    await readyToOrder('Stale Terms');
+    await server.changeArea('Pune', { minOrderPaise: 50_000 });
+    await press(/^Place order/);
+    await screen.findByText('₹100 short of the ₹500 minimum');
+    await waitFor(() => expect(screen.queryByText('Your order was not placed')).toBeNull());
+    expect(screen.getByRole('button', { name: 'Place order', disabled: true })).toBeTruthy();
+
+    await server.changeArea('Pune', { minOrderPaise: pune.minOrderPaise });
+    await appModule('@/lib/query-client').queryClient.invalidateQueries();
+    const { kitchenId } = await server.coverage('500001');
+    await server.changeArea('Pune', { kitchenId });
+    await press(/^Place order/);
+    await press('Move my cart there');
+    await press('Move my cart');
+    expect(screen.queryByText('Your order was not placed')).toBeNull();
+    await press(/^Place order/);
+    await screen.findByRole('heading', { name: /^Order #/ });
+    expect(appModule('@/lib/orders/cache').knownOrders()).toMatchObject([{ kitchenId }]);
+  });
+});
+
+test('a session that ends with an order unanswered says that the order may exist', async () => {
+  const account = await server.signIn('9876543211');
+  await orderWithoutAnswer('In Doubt', server.signal.cut);
+  await server.as(account.token).post('/auth/sign-out', {});
+  await closeApp();
+  const stored = JSON.parse(phone.storage.get(PLACEMENT)!);
+  stored.state.unanswered.byGuest = false;
+  phone.storage.set(PLACEMENT, JSON.stringify(stored));
+  server.signal.restore();
+  await launchApp(server, { account });
+  await screen.findByText(/signed out before we heard back about your order/);
+  await waitFor(() => expect([...phone.storage.values()].join()).not.toMatch(/In Doubt|Flat 4B/));
+});
+
+describe("with a gateway's own page", () => {
+  afterAll(() => server.restart());
+
+  const heldOrder = () => Object.entries<string>(JSON.parse(phone.keychain.get('guest-orders')!).state.tokens)[0]!;
+
+  async function leaveForThePage(name: string) {
+    await server.useProvider('pending');
+    const app = await readyToOrder(name);
+    appModule('@/lib/query-client').queryClient.setQueryData(['config'], (config) => ({ ...config, mode: 'live' }));
+    await press(/UPI/, 'radio');
+    await press(/^Place order/);
+    await press('Open the payment page');
+    await waitFor(() => expect(phone.openedUrls).toEqual([expect.stringMatching(/^https:\/\/pay\.example\//)]));
+    phone.setAppState('background');
+    return app;
+  }
+
+  test('coming back from the browser finds the payment and opens tracking', async () => {
+    const app = await leaveForThePage('Came From Browser');
+    await server.useProvider('captured');
+    phone.setAppState('active');
+    await waitFor(() => expect(app.path()).toBe('/track'));
+    expect(await ticketsFor('Came From Browser')).toMatchObject([{ paymentStatus: 'paid' }]);
+    await waitFor(() => expect(cartLines()).toEqual([]));
+  });
+
+  test('an order that was paid and then rejected while the app was closed is not announced as cooking', async () => {
+    await leaveForThePage('Turned Away');
+    await closeApp();
+    const [id, token] = heldOrder();
+    await server.useProvider('captured');
+    await server.as(token).post(`/orders/${id}/payments/confirm`, { providerOrderId: id });
+    const cook = await server.signIn('9000000001');
+    await server.as(cook.token).post(`/orders/${id}/status`, { status: 'rejected', reason: 'Out of gas' });
+    phone.setAppState('active');
+    await launchApp(server);
+    await screen.findByText(/Out of gas/);
+    expect(screen.queryByText(/has gone to the kitchen/)).toBeNull();
+  });
+
+  test('a payment made after the app was killed and the order expired is refunded, though the provider was down', async () => {
+    await leaveForThePage('Paid Late');
+    await closeApp();
+    const [id, token] = heldOrder();
+    await server.advance(PAYMENT_WINDOW_MS);
+    await server.useProvider('down');
+    phone.setAppState('active');
+    await launchApp(server, { at: '/checkout' });
+    await screen.findByText(/Anything you paid is refunded/);
+
+    await closeApp();
+    await server.useProvider('captured');
+    await launchApp(server);
+    await waitFor(
+      async () => expect((await server.as(token).get(`/orders/${id}`)).data.paymentStatus).toBe('refunded'),
+      {
+        interval: 250,
+      },
+    );
+  });
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press } from '@/testing/actions';
-import { launchApp } from '@/testing/app';
+import { appModule, closeApp, launchApp } from '@/testing/app';
 import { phone } from '@/testing/phone';
 import { serverForTests } from '@/testing/server';
 
@@ -37,4 +37,25 @@ test('a customer reorders, calls the kitchen and deletes their data, which empti
   await waitFor(() => expect(kept()).not.toMatch(/Zubeida|9753108642|Xanadu|Seekh/));
   expect(kept()).not.toContain(account.token);
   await expect(server.as(account.token).get('/me')).rejects.toMatchObject({ status: 401 });
+});
+
+test('when the reply to deleting the account is lost, the app says so, and then that the data is deleted', async () => {
+  const account = await server.signIn('9753108643', 'Zubeida Qwertywala');
+  await launchApp(server, { at: '/profile', account, area: await server.coverage() });
+  await press('Delete my data');
+  await screen.findByText(/This cannot be undone/);
+  const { api } = appModule('@/lib/api/client');
+  jest.spyOn(api, 'delete').mockImplementationOnce(async () => {
+    server.signal.cut();
+    await server.as(account.token).delete('/me');
+    throw new (appModule('@/lib/api/errors').Unreachable)();
+  });
+  fireEvent.press(screen.getByLabelText('Delete my data'));
+  await screen.findByText(/may already be deleted/);
+
+  await closeApp();
+  server.signal.restore();
+  await launchApp(server);
+  await screen.findByText('Your data has been deleted.');
+  await waitFor(() => expect(kept()).not.toMatch(/Zubeida|9753108643/));
 });

@@ -51,7 +51,7 @@ export function RiderHeader({ shift }: { shift: RiderQueue | undefined }): React
           }
           warning={
             unsent.length > 0
-              ? `Not yet sent, and lost if you sign out now: ${listActions(unsent)}. Find a signal first.`
+              ? `Not yet sent: ${listActions(unsent)}. If you sign out now, nothing is sent until you sign in again on this phone.`
               : undefined
           }
         />

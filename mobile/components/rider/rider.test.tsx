@@ -153,3 +153,50 @@ test('cash whose reply was lost is sent again after a restart, and counted once'
   expect(screen.getByLabelText(`Cash in hand: ${formatRupees(before + 45_000)}`)).toBeTruthy();
   expect(screen.queryByText(/could not be updated/)).toBeNull();
 });
+
+describe('confirmations that are unsent when the session ends', () => {
+  const beginSession = (account) => appModule('@/lib/accounts/session').beginSession(account);
+  const delivered = (order) =>
+    waitFor(async () => expect(await read(order.id)).toMatchObject({ status: 'delivered' }), { interval: 250 });
+
+  test("outlive a dead token and another rider's shift, and go when their own rider is back", async () => {
+    const order = await orderAt('picked_up');
+    const account = await server.signIn('9000000002');
+    await server.as(account.token).post('/auth/sign-out', {});
+    // As release 0.1.0 stored them.
+    const actions = ['cash', 'delivered'].map((kind) => ({ orderId: order.id, number: order.number, kind }));
+    phone.storage.set('chicken-mutton.rider-outbox', JSON.stringify({ version: 1, state: { actions } }));
+    await launchApp(server, { account });
+    await screen.findByText(/Sign in again to send/);
+
+    await launchApp(server);
+    await screen.findByText('Where should we deliver?');
+    await beginSession(await server.signIn('9000000003'));
+    await screen.findByLabelText('Cash in hand: ₹0');
+    await press('Sign out');
+    expect(screen.queryByText(/Not yet sent|could not be updated/)).toBeNull();
+    await press('Yes, sign out');
+    await screen.findByText('Where should we deliver?');
+    expect(await read(order.id)).toMatchObject({ status: 'picked_up', paymentStatus: 'cod_due' });
+
+    await beginSession(staff.rider);
+    await delivered(order);
+    await waitFor(() => expect(stored()).not.toContain(order.id));
+  });
+
+  test('outlive signing out on purpose, without any detail of the customer', async () => {
+    const { order } = await onTheRoad();
+    server.signal.cut();
+    await press('Cash collected ₹450');
+    await screen.findByText('You have collected ₹450.');
+    await press('Delivered');
+    await press('Sign out');
+    await press('Sign out anyway');
+    await screen.findByText('Where should we deliver?');
+    await waitFor(() => expect(stored()).not.toMatch(/Flat 4B|Imran|98200/));
+
+    server.signal.restore();
+    await beginSession(await server.signIn('9000000002'));
+    await delivered(order);
+  });
+});

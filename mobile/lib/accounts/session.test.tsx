@@ -3,8 +3,10 @@ import { press } from '@/testing/actions';
 import { appModule, bootApp, launchApp } from '@/testing/app';
 import { phone } from '@/testing/phone';
 import { serverForTests } from '@/testing/server';
+import { shiftForTests } from '@/testing/shift';
 
 const server = serverForTests();
+const { guestOrderAt } = shiftForTests(server);
 const onDevice = () => [...phone.storage.values(), ...phone.keychain.values()].join();
 const splash = () => screen.findByRole('button', { name: 'Use my location' });
 
@@ -77,6 +79,15 @@ describe('the stored query cache', () => {
     const late = appModule('@/lib/api/client').api.get('/me');
     void appModule('@/lib/forget-device').forgetDevice();
     await expect(late).rejects.toThrow('You were signed out');
+  });
+
+  test("never takes a guest's order from a reply that arrives after the device was wiped", async () => {
+    const { order, guestToken } = await guestOrderAt('placed');
+    const client = await start({ guestTokens: { [order.id]: guestToken } });
+    const late = appModule('@/lib/orders/api').moveOrder(order.id, { status: 'cancelled' });
+    void appModule('@/lib/forget-device').forgetDevice();
+    appModule('@/lib/orders/cache').rememberOrder(await late);
+    expect(client.getQueryCache().getAll()).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
 import type { ErrorReply } from '@chicken-mutton/core';
 import { create as createClient, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { forgetDevice } from '@/lib/forget-device';
+import { forgetDeadSession, SIGNED_OUT } from '@/lib/forget-device';
 import { accountToken } from '@/store/session';
 import { serverOrigin } from './address';
 import { noteServerTime } from './clock';
@@ -12,8 +12,6 @@ export interface RequestOptions extends Pick<AxiosRequestConfig, 'params' | 'sig
   /** A guest token to send instead of the account's, or null to send none. */
   token?: string | null;
 }
-
-const SIGNED_OUT: ErrorReply = { code: 'signed_out', message: 'You were signed out. Please sign in again.' };
 
 const http = createClient({ timeout: 15_000, validateStatus: null });
 
@@ -48,8 +46,8 @@ async function send<Reply>(method: string, path: string, data: unknown, options:
   });
 
   // A reply that arrives after its account has left must not reach the next person's screen or cache.
-  if (asAccount && token !== accountToken()) throw new Refusal(401, SIGNED_OUT);
-  if (asAccount && response.status === 401) void forgetDevice(SIGNED_OUT.message);
+  if (asAccount && token !== accountToken()) throw new Refusal(401, { code: 'signed_out', message: SIGNED_OUT });
+  if (asAccount && response.status === 401) void forgetDeadSession();
   if (response.status >= 400) throw new Refusal(response.status, response.data as ErrorReply);
   return response.data as Reply;
 }

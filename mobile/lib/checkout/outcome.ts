@@ -1,7 +1,6 @@
-import { isSameLine, setLineQty, type Cart, type Order } from '@chicken-mutton/core';
+import { isSameLine, setLineQty, wasCalledOff, type Cart, type Order } from '@chicken-mutton/core';
 import { router } from 'expo-router';
-import { resetTo } from '@/lib/navigation';
-import { paymentGateway } from '@/lib/payments/gateway';
+import { fromHome } from '@/lib/navigation';
 import { openTracking } from '@/lib/tracking/open';
 import { useCart } from '@/store/cart';
 import { useCheckoutChoices } from '@/store/checkout';
@@ -10,8 +9,7 @@ import { showToast } from '@/store/toast';
 
 /** Opens tracking with only Home behind it. */
 export function showTracking(orderId: string): void {
-  resetTo('/home');
-  openTracking(orderId);
+  fromHome(() => openTracking(orderId));
 }
 
 /** Takes out what was ordered. Anything added while the order was in doubt stays. */
@@ -37,19 +35,28 @@ function setbackOf({ paymentStatus, cancelReason, events }: Order, mayHavePaid: 
 
 /** Acts on the end of this device's unpaid order, wherever in the app the customer is by then. */
 export async function concludePayment(order: Order, pathname: string): Promise<void> {
-  const { unpaid } = usePlacement.getState();
+  const { unpaid: stored, leftPayments } = usePlacement.getState();
+  const { payingFor, endedElsewhere } = useProgress.getState();
+  const unpaid = stored ?? endedElsewhere;
   if (unpaid?.orderId !== order.id) return;
   const { orderId, openedPayment } = unpaid;
-  const wasPaying = useProgress.getState().payingFor === order.id;
   const reachedKitchen = order.sentToKitchenAt !== null;
-  useProgress.setState({ payingFor: null, setback: reachedKitchen ? null : setbackOf(order, Boolean(openedPayment)) });
+  const setback = reachedKitchen ? null : setbackOf(order, Boolean(openedPayment));
+  useProgress.setState({ payingFor: null, endedElsewhere: null, setback });
 
   if (!reachedKitchen) {
-    // A capture that the server has not heard of is refunded once it asks the provider.
-    if (openedPayment) paymentGateway.confirm({ orderId, providerOrderId: openedPayment }).catch(() => undefined);
-    if (wasPaying && pathname === '/track') router.replace('/checkout');
-  } else if (pathname === '/checkout' || pathname === '/cart') showTracking(order.id);
-  else if (pathname !== '/track') showToast('Payment received. Your order has gone to the kitchen.');
+    if (payingFor === orderId && pathname === '/track') router.replace('/checkout');
+  } else if (pathname !== '/track') {
+    if (pathname === '/checkout' || pathname === '/cart' || wasCalledOff(order.status)) showTracking(orderId);
+    else showToast('Payment received. Your order has gone to the kitchen.');
+  }
 
-  await Promise.all([reachedKitchen && takeFromCart(order), usePlacement.save({ unpaid: null })]);
+  if (!stored) return;
+  const left =
+    openedPayment && !reachedKitchen ? [{ orderId, providerOrderId: openedPayment, leftAt: Date.now() }] : [];
+  // In this order, so that no other browser tab sees the smaller cart and takes the dishes out of it again.
+  await Promise.all([
+    usePlacement.save({ unpaid: null, leftPayments: [...leftPayments, ...left] }),
+    reachedKitchen && takeFromCart(order),
+  ]);
 }

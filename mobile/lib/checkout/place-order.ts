@@ -20,9 +20,7 @@ const NEVER_ARRIVED: Setback = {
   message: 'Nothing was ordered or charged. Place it again if you still want it.',
 };
 
-useForgetting.subscribe(() => useProgress.setState(NO_PROGRESS));
-
-/** False once the device has been signed out, after which nothing of this order may be stored. */
+/** False once another browser tab has stored the answer, or the device has been signed out. */
 const isCurrent = ({ key }: UnansweredOrder): boolean => usePlacement.getState().unanswered?.key === key;
 
 async function accept({ order, guestToken }: PlacedOrder, atCheckout: boolean): Promise<void> {
@@ -31,7 +29,7 @@ async function accept({ order, guestToken }: PlacedOrder, atCheckout: boolean): 
 
   if (order.paymentMethod === 'cod') {
     showTracking(order.id);
-    await Promise.all([takeFromCart(order), usePlacement.save({ unanswered: null })]);
+    await Promise.all([usePlacement.save({ unanswered: null }), takeFromCart(order)]);
     return;
   }
   if (atCheckout) useProgress.setState({ payingFor: order.id });
@@ -47,6 +45,8 @@ function provesNoOrder(error: unknown, firstSend: boolean): boolean {
 async function send(unanswered: UnansweredOrder, firstSend: boolean, atCheckout: boolean): Promise<void> {
   const { key, request, byGuest, sentAt } = unanswered;
   const stillWanted = Math.abs(Date.now() - sentAt) < STILL_WANTED_MS;
+  const forgettings = useForgetting.getState().count;
+  const signedOut = (): boolean => useForgetting.getState().count !== forgettings;
   try {
     const placed = await api.post<PlacedOrder>(
       '/orders',
@@ -54,11 +54,12 @@ async function send(unanswered: UnansweredOrder, firstSend: boolean, atCheckout:
       { headers: { 'Idempotency-Key': key }, token: byGuest ? null : accountToken() },
     );
     if (isCurrent(unanswered)) await accept(placed, atCheckout);
+    else if (!signedOut() && atCheckout && placed.order.paymentMethod === 'cod') showTracking(placed.order.id);
   } catch (error) {
-    if (!isCurrent(unanswered)) return;
+    if (signedOut()) return;
     if (!provesNoOrder(error, firstSend)) return useProgress.setState(({ silences }) => ({ silences: silences + 1 }));
     useProgress.setState({ setback: stillWanted ? { error } : NEVER_ARRIVED });
-    usePlacement.setState({ unanswered: null });
+    if (isCurrent(unanswered)) usePlacement.setState({ unanswered: null });
   }
 }
 

@@ -28,3 +28,15 @@ export async function rewindBrowserHistory(): Promise<void> {
   if (router.canDismiss()) await step(() => router.dismissAll());
   if (router.canGoBack()) await step(() => router.back());
 }
+
+/**
+ * The router writes two moves made at once to the browser's history as one, which changes only the newest entry. That
+ * is quicker, and right if the page was opened at Home. Otherwise the first move must rewrite the entry beneath.
+ */
+export function inHistorySteps(first: () => void, second: () => void): void {
+  const [opening] = performance.getEntriesByType('navigation');
+  if (opening && ['/', '/home'].includes(new URL(opening.name).pathname)) {
+    first();
+    second();
+  } else void step(first).then(second);
+}

@@ -27,7 +27,7 @@ async function acceptingRepeat(request: Promise<Order>, isOurWork: (order: Order
 export async function fetchOrder(orderId: string): Promise<Order> {
   const token = orderToken(orderId);
   const order = await api.get<Order>(pathOf(orderId), { token });
-  // A guest's reply that arrives after the device was wiped must not put their address back on it.
+  // The device was wiped meanwhile, and whichever query asked would store the reply.
   if (orderToken(orderId) !== token) throw new DeviceProblem('This order is no longer on this device.');
   return order;
 }

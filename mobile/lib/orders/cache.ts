@@ -1,6 +1,7 @@
 import { hasEnded, type Order, type OrderPage } from '@chicken-mutton/core';
 import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '@/lib/query-client';
+import { holdsGuestOrder } from '@/store/guest-orders';
 import { newerOrder } from './merge';
 
 export const ORDER_KEY = ['order'] as const;
@@ -47,6 +48,8 @@ function updateHistory(order: Order): void {
 
 /** Puts a customer's order in the cache, unless a newer copy is there, and gives the copy that stands. */
 export function rememberOrder(incoming: Order): Order {
+  // A guest's reply that arrives after the device was wiped must not put their address back on it.
+  if (incoming.userId === null && !holdsGuestOrder(incoming.id)) return incoming;
   const order = newerOrder(knownOrder(incoming.id), incoming);
   queryClient.setQueryData(orderKey(order.id), order);
   updateHistory(order);

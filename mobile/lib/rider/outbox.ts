@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { isTransient, refusalOf } from '@/lib/api/errors';
 import { useOnline } from '@/lib/api/online';
 import { confirmCashCollected, moveOrder } from '@/lib/orders/api';
-import { holds, useOutbox, type DoorstepAction } from '@/store/rider-outbox';
+import { joined, takeOutboxBack, useOutbox, type DoorstepAction } from '@/store/rider-outbox';
 import { accountToken } from '@/store/session';
 import { postNotice } from '@/store/staff-notices';
 import { explainCancellation, riderFeed } from './queue';
@@ -36,7 +36,7 @@ async function send(action: DoorstepAction): Promise<boolean> {
   const { orderId, kind } = action;
   try {
     riderFeed.tell(await (kind === 'cash' ? confirmCashCollected(orderId) : moveOrder(orderId, { status: kind })));
-    remove((other) => other === action);
+    remove((other) => other.orderId === orderId && other.kind === kind);
   } catch (error) {
     const refusal = refusalOf(error);
     if (!refusal || isTransient(error) || refusal.code === 'signed_out') return false;
@@ -60,11 +60,7 @@ export async function sendOutbox(): Promise<void> {
 
 /** Stores the action before sending it, so that neither a dead spot nor a restart can lose it. */
 export async function confirmAtDoor({ id: orderId, number }: Order, kind: DoorstepAction['kind']): Promise<void> {
-  await useOutbox
-    .save(({ actions }) => ({
-      actions: holds(actions, orderId, kind) ? actions : [...actions, { orderId, number, kind }],
-    }))
-    .catch(carryOn);
+  await useOutbox.save(({ actions }) => ({ actions: joined(actions, [{ orderId, number, kind }]) })).catch(carryOn);
   sendOutbox().catch(carryOn);
 }
 
@@ -72,7 +68,7 @@ export async function confirmAtDoor({ id: orderId, number }: Order, kind: Doorst
 export function useOutboxSender(): void {
   const online = useOnline();
   useEffect(() => {
-    const attempt = (): void => void sendOutbox().catch(carryOn);
+    const attempt = (): void => void takeOutboxBack().catch(carryOn).then(sendOutbox).catch(carryOn);
     attempt();
     const timer = setInterval(attempt, RETRY_MS);
     return () => clearInterval(timer);

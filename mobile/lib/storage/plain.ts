@@ -25,3 +25,5 @@ export function storageUnder(prefix: string): DeviceStorage {
 }
 
 export const plainStorage = storageUnder('chicken-mutton.');
+/** Signing out leaves this alone. */
+export const lastingStorage = storageUnder('chicken-mutton-lasting.');
