@@ -1,6 +1,7 @@
 import { ScrollViewStyleReset } from 'expo-router/html';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { colors, fonts } from '@/constants/theme';
+import { MARK_RETURNING_SCRIPT } from '@/lib/device/returning-mark';
 
 const fontFiles = Object.values(fonts).map((family) => ({ family, url: `/fonts/${family}.woff2` }));
 
@@ -24,10 +25,16 @@ export default function Document({ children }: PropsWithChildren): ReactElement 
         />
         <meta name="theme-color" content={colors.brand} />
         <meta name="description" content="Chicken and mutton dishes, cooked fresh and tracked live to your door." />
+        {fontFiles.map(({ url }) => (
+          <link key={url} rel="preload" href={url} as="font" type="font/woff2" crossOrigin="" />
+        ))}
         <ScrollViewStyleReset />
         <style dangerouslySetInnerHTML={{ __html: pageStyle }} />
       </head>
-      <body>{children}</body>
+      <body>
+        {children}
+        <script dangerouslySetInnerHTML={{ __html: MARK_RETURNING_SCRIPT }} />
+      </body>
     </html>
   );
 }

@@ -1,8 +1,16 @@
-import type { Role } from '@chicken-mutton/core';
+import type { Coverage, Role, User } from '@chicken-mutton/core';
 import { router, type Href } from 'expo-router';
 import { inHistorySteps, rewindBrowserHistory } from './device/browser-history';
 
-export const HOME_OF: Record<Role, Href> = { customer: '/home', kitchen: '/kitchen', rider: '/rider' };
+export const HOME_OF = { customer: '/home', kitchen: '/kitchen', rider: '/rider' } as const satisfies Record<
+  Role,
+  Href
+>;
+
+/** Where the app opens for someone who is signed in or has chosen an area. Anyone else starts at Splash. */
+export function homeFor(user: User | null | undefined, area: Coverage | null): (typeof HOME_OF)[Role] | undefined {
+  return user || area ? HOME_OF[user?.role ?? 'customer'] : undefined;
+}
 
 /** Goes back, or to `fallback` when the screen was opened from a link. */
 export function goBack(fallback: Href): void {

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { StepHeading } from '@/components/ui/StepHeading';
 import { Text } from '@/components/ui/Text';
-import { HOME_OF } from '@/lib/navigation';
+import { homeFor } from '@/lib/navigation';
 import { setArea, useArea } from '@/store/area';
 import { useSession, useStartUp } from '@/store/session';
 import { AreaFinder } from './AreaFinder';
@@ -32,7 +32,8 @@ export function SplashScreen(): ReactElement {
   }, [focused]);
 
   if (startUpFailed) return <StartingScreen />;
-  if (user || (status === 'guest' && area)) return <Redirect href={HOME_OF[user?.role ?? 'customer']} />;
+  const home = status !== 'loading' && homeFor(user, area);
+  if (home) return <Redirect href={home} />;
   return (
     <HeroScreen title="Chicken Mutton">
       <StepHeading

@@ -43,7 +43,7 @@ export function HeroScreen({ title, pageTitle, onBack, children }: HeroScreenPro
               )}
             </View>
             <View
-              className="grow gap-4 rounded-t-panel bg-white px-6 pt-7 sm:grow-0 sm:rounded-b-panel"
+              className="grow gap-4 rounded-t-panel bg-white px-6 pt-7 sm:grow-0 sm:rounded-b-panel web:[.returning_&]:hidden"
               style={{ paddingBottom: insets.bottom + 20 }}
             >
               {children}

@@ -1,5 +1,5 @@
 import type { ErrorReply } from '@chicken-mutton/core';
-import { create as createClient, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { forgetDeadSession, SIGNED_OUT } from '@/lib/forget-device';
 import { accountToken } from '@/store/session';
 import { serverOrigin } from './address';
@@ -13,17 +13,17 @@ export interface RequestOptions extends Pick<AxiosRequestConfig, 'params' | 'sig
   token?: string | null;
 }
 
-const http = createClient({ timeout: 15_000, validateStatus: null });
-
 /** The full address of a path on the server, such as a dish's `imageUrl`. */
 export function serverUrl(path: string): string {
   return serverOrigin() + path;
 }
 
 async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  // Loaded on demand to keep it out of the first screen. On the web that is a download, which can fail like a request.
+  const http = (await import('axios').catch(() => undefined))?.default;
   const sentAt = Date.now();
-  const response = await http.request(config).catch((error: unknown) => {
-    if (isCancel(error) || !isAxiosError(error)) throw error;
+  const response = await http?.request({ timeout: 15_000, validateStatus: null, ...config }).catch((error: unknown) => {
+    if (http.isCancel(error) || !http.isAxiosError(error)) throw error;
   });
   const serverTime = Number(response?.headers['x-server-time']);
   // Anything else that answers is a proxy's error page or a Wi-Fi login.
