@@ -113,7 +113,12 @@ export async function draftOrder(
     sentToKitchenAt: cash ? now : null,
     openCashHash: cash ? keyedHash(context, 'cash', user?.id ?? contact.contactPhone) : null,
     blankAt: user ? null : now + GUEST_DATA_LIFETIME_MS,
-    ...{ riderId: null, refundedAt: null, prepMinutes: null, etaAt: null, reason: null, endedAt: null },
+    riderId: null,
+    refundedAt: null,
+    prepMinutes: null,
+    etaAt: null,
+    reason: null,
+    endedAt: null,
     createdAt: now,
     updatedAt: now,
   };

@@ -34,8 +34,7 @@ export function shownEta({ etaAt }: OrderRow, now: number): string | null {
 }
 
 export function toOrder(order: OrderRow, parts: OrderParts, party: Party, now: number): Order {
-  const { id, number, version, status, kitchenId, riderId, paymentMethod, paymentStatus, prepMinutes } = order;
-  const { subtotalPaise, deliveryFeePaise, taxPaise, totalPaise } = order;
+  const { id, version, status, kitchenId, riderId } = order;
   const { name, lat, lng, address: kitchenAddress, phone, fssai, gstin } = parts.kitchen;
   const sees = disclosure(order, party);
   const address = order.address === null ? null : (JSON.parse(order.address) as AddressSnapshot);
@@ -44,8 +43,21 @@ export function toOrder(order: OrderRow, parts: OrderParts, party: Party, now: n
   const followsRider = status === 'picked_up' && (party.role !== 'rider' || party.id === riderId);
 
   return {
-    ...{ id, number, version, status, kitchenId, riderId, paymentMethod, paymentStatus, prepMinutes },
-    ...{ subtotalPaise, deliveryFeePaise, taxPaise, totalPaise, customerName, contactPhone },
+    id,
+    number: order.number,
+    version,
+    status,
+    kitchenId,
+    riderId,
+    paymentMethod: order.paymentMethod,
+    paymentStatus: order.paymentStatus,
+    prepMinutes: order.prepMinutes,
+    subtotalPaise: order.subtotalPaise,
+    deliveryFeePaise: order.deliveryFeePaise,
+    taxPaise: order.taxPaise,
+    totalPaise: order.totalPaise,
+    customerName,
+    contactPhone,
     userId: party.role === 'customer' ? order.userId : null,
     guestName: order.byGuest ? customerName : null,
     guestPhone: order.byGuest ? contactPhone : null,

@@ -1,4 +1,5 @@
 import { MAX_OPEN_CASH_ORDERS } from '@chicken-mutton/core';
+import { sql } from 'kysely';
 import { signedOut } from '../accounts/callers';
 import { ApiError } from '../api-error';
 import { takeTurn } from '../db/engine';
@@ -25,26 +26,40 @@ export function placedEvent({ id, userId, createdAt }: OrderRow): StatusEventRow
   return { orderId: id, version: 1, status: 'placed', at: createdAt, actorId: userId ?? 'guest' };
 }
 
-/** What the database already holds that bears on these placements. */
-async function readStanding(db: Database, placements: Placement[]) {
-  const drafts = placements.flatMap(({ draft }) => (draft instanceof ApiError ? [] : draft.order));
-  const keys = placements.map(({ idempotencyHash }) => idempotencyHash);
-  const cashHashes = drafts.flatMap(({ openCashHash }) => openCashHash ?? []);
-  const userIds = drafts.flatMap(({ userId }) => userId ?? []);
+interface Standing {
+  byKey: Map<string | null, OrderRow>;
+  openCash: Map<string | null, number>;
+  userIds: Set<string | null>;
+}
 
-  const earlier = await db.selectFrom('orders').selectAll().where('idempotencyHash', 'in', keys).execute();
-  const openCash = cashHashes.length
-    ? await db.selectFrom('orders').select('openCashHash').where('openCashHash', 'in', cashHashes).execute()
-    : [];
-  const users = userIds.length ? await db.selectFrom('users').select('id').where('id', 'in', userIds).execute() : [];
+/**
+ * What the database already holds that bears on these placements. Every other order waits meanwhile, so it is one
+ * query; and it looks each value up by itself, because for a list PostgreSQL may choose to read a whole young table.
+ */
+async function readStanding(db: Database, placements: Placement[]): Promise<Standing> {
+  const asked = placements.map(({ idempotencyHash, draft }) => {
+    const order = draft instanceof ApiError ? undefined : draft.order;
+    return sql`(${idempotencyHash}, ${order?.openCashHash ?? null}, ${order?.userId ?? null})`;
+  });
+  const { rows } = await sql<{ orderId: string | null; cash: string | null; open: number; userId: string | null }>`
+    with "asked" ("key", "cash", "user") as (values ${sql.join(asked)})
+    select
+      (select "id" from "orders" where "idempotencyHash" = "asked"."key") as "orderId",
+      "cash",
+      (select count(*) from "orders" where "openCashHash" = "asked"."cash") as "open",
+      (select "id" from "users" where "id" = "asked"."user") as "userId"
+    from "asked"`.execute(db);
+
+  const retried = rows.flatMap(({ orderId }) => orderId ?? []);
+  const earlier = retried.length ? await db.selectFrom('orders').selectAll().where('id', 'in', retried).execute() : [];
   return {
     byKey: new Map(earlier.map((order) => [order.idempotencyHash, order])),
-    openCash: openCash.map(({ openCashHash }) => openCashHash),
-    userIds: new Set(users.map(({ id }) => id)),
+    openCash: new Map(rows.map(({ cash, open }) => [cash, open])),
+    userIds: new Set(rows.map(({ userId }) => userId)),
   };
 }
 
-function judge(placement: Placement, standing: Awaited<ReturnType<typeof readStanding>>): Saved | ApiError {
+function judge(placement: Placement, standing: Standing): Saved | ApiError {
   const { idempotencyHash, requestHash, draft } = placement;
   const earlier = standing.byKey.get(idempotencyHash);
   if (earlier?.requestHash === requestHash) return { order: earlier, isNew: false };
@@ -54,11 +69,12 @@ function judge(placement: Placement, standing: Awaited<ReturnType<typeof readSta
   const { userId, openCashHash } = draft.order;
   if (userId && !standing.userIds.has(userId)) return signedOut();
   if (openCashHash) {
-    if (standing.openCash.filter((hash) => hash === openCashHash).length >= MAX_OPEN_CASH_ORDERS) {
+    const open = standing.openCash.get(openCashHash) ?? 0;
+    if (open >= MAX_OPEN_CASH_ORDERS) {
       const message = `You have ${MAX_OPEN_CASH_ORDERS} cash orders on their way. Wait for one to arrive first.`;
       return new ApiError('too_many_open_orders', message);
     }
-    standing.openCash.push(openCashHash);
+    standing.openCash.set(openCashHash, open + 1);
   }
   const order = { ...draft.order, idempotencyHash, requestHash, number: 0 };
   standing.byKey.set(idempotencyHash, order);
