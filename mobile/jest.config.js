@@ -1,4 +1,5 @@
 const path = require('node:path');
+const unusedModules = require('./unused-modules');
 
 const standIn = (name) => `<rootDir>/testing/native/${name}`;
 const inPackage = (name, file) => path.join(path.dirname(require.resolve(name)), file);
@@ -24,8 +25,7 @@ function project(platform) {
     ],
     moduleNameMapper: {
       '\\.css$': standIn('empty.ts'),
-      // Left out of the bundle too; see metro.config.js.
-      '^expo-symbols$': standIn('empty.ts'),
+      ...Object.fromEntries(unusedModules.map(({ source }) => [source, standIn('empty.ts')])),
       '^axios$': require.resolve('axios'),
       '^lucide-react-native/icons/(.*)$': inPackage('lucide-react-native', 'icons/$1.js'),
       '^@react-native-async-storage/async-storage$': standIn('async-storage.ts'),
