@@ -1,3 +1,4 @@
+import { openApp } from './support/device-state';
 import { expect, test } from './support/test';
 
 test('the first screen is static HTML, and what is typed before the code arrives is not lost', async ({ page }) => {
@@ -30,6 +31,38 @@ test('a failed download of the later screens can be tried again', async ({ page 
   await page.unroute('**/later-screens-*');
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByLabel('Mobile number')).toBeVisible();
+});
+
+test('a returning customer is not shown the PIN code field while the code arrives', async ({ page, server }) => {
+  await openApp(page, server, '/api/health');
+  let releaseCode = () => {};
+  const held = new Promise<void>((resolve) => (releaseCode = resolve));
+  await page.route('**/*.js', (route) => held.then(() => route.continue()));
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.getByRole('heading', { name: 'Chicken Mutton' })).toBeVisible();
+  await expect(page.getByLabel('PIN code', { exact: true })).toBeHidden();
+  releaseCode();
+  await expect(page.getByRole('tab', { name: 'Mutton' })).toBeVisible();
+  await expect(page).toHaveURL('/home');
+});
+
+test('a device whose saved area cannot be read starts at Splash', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('chicken-mutton.area', '{"sta'));
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Pune' }).click();
+  await expect(page.getByText('We deliver here')).toBeVisible();
+});
+
+test('a connection lost before the request library has arrived is recovered from', async ({ page }) => {
+  const html = await (await page.request.get('/')).text();
+  const isLaterScript = ({ pathname }: URL) => pathname.endsWith('.js') && !html.includes(pathname);
+  await page.route(isLaterScript, (route) => route.abort());
+  await page.goto('/');
+  await page.getByLabel('PIN code', { exact: true }).fill('411001');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await page.unroute(isLaterScript);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('We deliver here')).toBeVisible();
 });
 
 test.describe('with location allowed', () => {
