@@ -34,7 +34,10 @@ let lastStart = Promise.resolve();
 /** As `resetTo`, and from any tab back then leaves the app. For when the person using it changes. */
 export function startAfreshAt(href: Href): Promise<void> {
   // A browser tab that wakes can hear of a sign-out and a sign-in at once, and two rewinds must not overlap.
-  const start = lastStart.then(rewindBrowserHistory).then(() => resetTo(href));
+  const start = lastStart.then(async () => {
+    // Opening it a second time would undo a tap made since it appeared.
+    if (!(await rewindBrowserHistory(href))) resetTo(href);
+  });
   lastStart = start.catch(() => undefined);
   return start;
 }
