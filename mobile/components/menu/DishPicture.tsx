@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
 import { serverUrl } from '@/lib/api/client';
+import { picturesNeedBlur } from '@/lib/menu/picture-cache';
 import { CATEGORY_ICONS } from './labels';
 
 // A blur has no detail, and browsers decode it in script at 32 × 32 unless told otherwise.
@@ -33,7 +34,9 @@ export function DishPicture({ dish, className, large = false }: DishPictureProps
       {thumbnailUrl ? (
         <Image
           source={serverUrl(thumbnailUrl)}
-          placeholder={blurhash && !loaded.has(thumbnailUrl) ? { blurhash, ...BLUR_SIZE } : undefined}
+          placeholder={
+            picturesNeedBlur && blurhash && !loaded.has(thumbnailUrl) ? { blurhash, ...BLUR_SIZE } : undefined
+          }
           onLoad={() => loaded.add(thumbnailUrl)}
           placeholderContentFit="cover"
           recyclingKey={thumbnailUrl}

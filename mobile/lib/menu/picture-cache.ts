@@ -9,3 +9,6 @@ export async function keepPicture(url: string): Promise<void> {
 export function usePictureCacheReady(): boolean {
   return true;
 }
+
+/** A phone draws a blur natively, at no cost to the list. */
+export const picturesNeedBlur = true;

@@ -19,3 +19,6 @@ export function usePictureCacheReady(): boolean {
     () => false,
   );
 }
+
+/** On a later visit the pictures come from the service worker sooner than script could draw their blurs. */
+export const picturesNeedBlur = !navigator.serviceWorker?.controller;
