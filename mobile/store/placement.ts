@@ -18,25 +18,13 @@ export interface UnpaidOrder {
   openedPayment?: string;
 }
 
-/** The payment of an order that was called off after its page had been opened. The customer may have paid anyway. */
-export interface LeftPayment {
-  orderId: string;
-  providerOrderId: string;
-  leftAt: number;
-}
-
 interface Placement {
   unanswered: UnansweredOrder | null;
   unpaid: UnpaidOrder | null;
-  leftPayments: LeftPayment[];
 }
 
 /** The order that this device's cart is becoming. While one is unanswered or unpaid, Checkout cannot start another. */
-export const usePlacement = createDeviceStore<Placement>('placement', {
-  unanswered: null,
-  unpaid: null,
-  leftPayments: [],
-});
+export const usePlacement = createDeviceStore<Placement>('placement', { unanswered: null, unpaid: null });
 
 /** Why the last try did not end with an order at the kitchen. */
 export type Setback = { error: unknown } | { title: string; message: string; tone: 'danger' | 'neutral' };

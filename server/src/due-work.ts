@@ -2,6 +2,7 @@ import { sweepCodes } from './accounts/codes';
 import type { Context } from './context';
 import type { Edition } from './edition';
 import { blankDueOrders } from './orders/personal-data';
+import { checkOpenPayments } from './payments/checks';
 import { expireUnpaidOrders } from './payments/expiry';
 import { makeDueRefunds } from './payments/refunds';
 import { postponeLateOrders } from './tracking/late-orders';
@@ -10,7 +11,15 @@ import { sendNotices } from './tracking/notices';
 type Job = (context: Context) => Promise<void>;
 
 /** Each finds its work in the database and claims it there, so a restart or a second process loses and repeats none. */
-const JOBS: Job[] = [sendNotices, expireUnpaidOrders, blankDueOrders, makeDueRefunds, postponeLateOrders, sweepCodes];
+const JOBS: Job[] = [
+  sendNotices,
+  checkOpenPayments,
+  expireUnpaidOrders,
+  blankDueOrders,
+  makeDueRefunds,
+  postponeLateOrders,
+  sweepCodes,
+];
 
 export function scheduleDueWork(
   context: Context,

@@ -9,8 +9,8 @@ import { concludePayment } from '@/lib/checkout/outcome';
 import { resendOrder } from '@/lib/checkout/place-order';
 import { fetchOrder } from '@/lib/orders/api';
 import { useOrder } from '@/lib/orders/hooks';
-import { useLeftPaymentCheck, usePaymentVerdict } from '@/lib/payments/hooks';
-import { usePlacement, useProgress, type LeftPayment, type UnpaidOrder } from '@/store/placement';
+import { usePaymentVerdict } from '@/lib/payments/hooks';
+import { usePlacement, useProgress, type UnpaidOrder } from '@/store/placement';
 import { showToast } from '@/store/toast';
 
 /** Sends the unanswered order again whenever the server can be reached, until it answers. */
@@ -60,22 +60,10 @@ function PaymentWatcher({ orderId, openedPayment }: UnpaidOrder): null {
   return null;
 }
 
-function LeftPaymentWatcher(payment: LeftPayment): null {
-  useLeftPaymentCheck(payment);
-  return null;
-}
-
 /** Sees an order through to the kitchen under every screen, and after a restart. */
-export function CheckoutSync(): ReactElement {
-  const { unanswered, unpaid, leftPayments } = usePlacement();
+export function CheckoutSync(): ReactElement | null {
+  const { unanswered, unpaid } = usePlacement();
   const endedElsewhere = useProgress((progress) => progress.endedElsewhere);
   const watched = unpaid ?? endedElsewhere;
-  return (
-    <>
-      {unanswered ? <Resender /> : watched && <PaymentWatcher key={watched.orderId} {...watched} />}
-      {leftPayments.map((payment) => (
-        <LeftPaymentWatcher key={payment.orderId} {...payment} />
-      ))}
-    </>
-  );
+  return unanswered ? <Resender /> : watched && <PaymentWatcher key={watched.orderId} {...watched} />;
 }

@@ -217,12 +217,7 @@ describe("with a gateway's own page", () => {
 
     await closeApp();
     await server.useProvider('captured');
-    await launchApp(server);
-    await waitFor(
-      async () => expect((await server.as(token).get(`/orders/${id}`)).data.paymentStatus).toBe('refunded'),
-      {
-        interval: 250,
-      },
-    );
+    await server.advance(PAYMENT_WINDOW_MS);
+    expect((await server.as(token).get(`/orders/${id}`)).data.paymentStatus).toBe('refunded');
   });
 });

@@ -35,7 +35,7 @@ function setbackOf({ paymentStatus, cancelReason, events }: Order, mayHavePaid: 
 
 /** Acts on the end of this device's unpaid order, wherever in the app the customer is by then. */
 export async function concludePayment(order: Order, pathname: string): Promise<void> {
-  const { unpaid: stored, leftPayments } = usePlacement.getState();
+  const stored = usePlacement.getState().unpaid;
   const { payingFor, endedElsewhere } = useProgress.getState();
   const unpaid = stored ?? endedElsewhere;
   if (unpaid?.orderId !== order.id) return;
@@ -52,11 +52,6 @@ export async function concludePayment(order: Order, pathname: string): Promise<v
   }
 
   if (!stored) return;
-  const left =
-    openedPayment && !reachedKitchen ? [{ orderId, providerOrderId: openedPayment, leftAt: Date.now() }] : [];
   // In this order, so that no other browser tab sees the smaller cart and takes the dishes out of it again.
-  await Promise.all([
-    usePlacement.save({ unpaid: null, leftPayments: [...leftPayments, ...left] }),
-    reachedKitchen && takeFromCart(order),
-  ]);
+  await Promise.all([usePlacement.save({ unpaid: null }), reachedKitchen && takeFromCart(order)]);
 }

@@ -4,11 +4,12 @@ import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import type { Logger } from '../log';
 import type { Settings } from '../settings';
 import * as firstTables from './migrations/001-first-tables';
+import * as paymentChecks from './migrations/002-payment-checks';
 import { postgresPool } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
-const MIGRATIONS = { '001-first-tables': firstTables };
+const MIGRATIONS = { '001-first-tables': firstTables, '002-payment-checks': paymentChecks };
 
 export function sqlitePath(dataDir: string): string {
   return join(dataDir, 'chicken-mutton.sqlite');

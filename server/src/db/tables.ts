@@ -174,6 +174,8 @@ export interface PaymentAttemptRow {
   amountPaise: number;
   status: 'created' | 'captured' | 'failed';
   failureReason: string | null;
+  /** Set while the provider has given no outcome: when to ask it next. */
+  checkDueAt: Moment | null;
   /** Set while a refund is owed: when to ask the gateway next. */
   refundDueAt: Moment | null;
   refundTries: number;

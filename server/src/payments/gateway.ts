@@ -13,7 +13,7 @@ export interface Refund {
 export interface PaymentGateway {
   createPayment(orderId: string, amountPaise: number): Promise<PaymentStarted>;
   /**
-   * `result` comes from the customer's device, so verify it with the provider.
+   * `result` may come from the customer's device, so verify it with the provider.
    * `pending` means that the provider has no outcome yet; the order keeps waiting.
    */
   confirm(result: PaymentResult): Promise<GatewayVerdict | { status: 'pending' }>;

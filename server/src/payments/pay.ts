@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { presentOrder } from '../orders/order-view';
 import { partyTo, readOrder, readOwnOrder } from '../orders/visibility';
 import { askGateway } from './ask-gateway';
+import { nextCheckAt } from './checks';
 import { isAwaitingPayment } from './expiry';
 import { findAttempt, settlePayment } from './settle';
 
@@ -23,6 +24,7 @@ export async function startPayment(context: Context, caller: Caller, orderId: st
     const { providerOrderId, checkoutUrl } = await askGateway(context, (gateway) =>
       gateway.createPayment(orderId, amountPaise),
     );
+    const createdAt = clock.now();
     await db
       .insertInto('paymentAttempts')
       .values({
@@ -33,7 +35,9 @@ export async function startPayment(context: Context, caller: Caller, orderId: st
         amountPaise,
         status: 'created',
         refundTries: 0,
-        createdAt: clock.now(),
+        // Without a page of the provider's, as in the demo, nothing can be paid behind our back.
+        checkDueAt: checkoutUrl ? nextCheckAt(createdAt, createdAt) : null,
+        createdAt,
       })
       .onConflict((conflict) => conflict.doNothing())
       .execute();

@@ -34,14 +34,16 @@ export async function settlePayment(context: Context, orderId: string, verdict: 
       if (paymentStatus !== 'pending') return null;
       return {
         ...callOff(order, 'cancelled', 'system', verdict.reason),
-        alongside: (db) => updateAttempt(db, orderId, { status: 'failed', failureReason: verdict.reason }),
+        alongside: (db) =>
+          updateAttempt(db, orderId, { status: 'failed', failureReason: verdict.reason, checkDueAt: null }),
       };
     }
     if (paymentStatus === 'paid' || paymentStatus === 'refunded') return null;
     const { providerPaymentId } = verdict;
     return {
       ...afterCapture(order, now),
-      alongside: (db) => updateAttempt(db, orderId, { status: 'captured', providerPaymentId, failureReason: null }),
+      alongside: (db) =>
+        updateAttempt(db, orderId, { status: 'captured', providerPaymentId, failureReason: null, checkDueAt: null }),
     };
   });
 }
