@@ -24,6 +24,17 @@ async function openRide(page: Page, server: TestServer) {
 
 const riderX = async (page: Page) => (await page.getByRole('img', { name: 'Rider' }).boundingBox())!.x;
 
+test('the labels of the distance rings stay clear of the pins on a small phone', async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openRide(page, server);
+  const boxes = (selector: string) =>
+    page.locator(selector).evaluateAll((nodes) => nodes.map((node) => node.getBoundingClientRect().toJSON()));
+  const [labels, pins] = [await boxes('.map-ring-label > *'), await boxes('.map-pin [role=img] > *')];
+  const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+  expect(labels).not.toEqual([]);
+  expect(labels.filter((label) => pins.some((pin) => overlap(label, pin)))).toEqual([]);
+});
+
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   test(`with motion set to ${reducedMotion}, the marker ${reducedMotion === 'reduce' ? 'jumps' : 'glides'}`, async ({
     page,
