@@ -36,13 +36,13 @@ test('a ticket shows the whole order and goes from placed to ready', async ({ pa
   await expect(inLane('Placed').getByText(note)).toBeVisible();
   await expect(inLane('Placed').getByText(/^Cash ₹/)).toBeVisible();
 
-  await accept(page, order, 30);
+  await accept(page, order, 90);
   await expect(inLane('Accepted')).toBeVisible();
   await markPreparing(page, order);
   await expect(inLane('Preparing')).toBeVisible();
   await markReady(page, order);
   await expect(inLane('Ready')).toContainText('Waiting for a rider');
-  expect(bodyOf(await customer.get(`/orders/${order.id}`))).toMatchObject({ status: 'ready', prepMinutes: 30 });
+  expect(bodyOf(await customer.get(`/orders/${order.id}`))).toMatchObject({ status: 'ready', prepMinutes: 90 });
 });
 
 test('scenario 6: the bell rings until both orders are answered, then stops everywhere', async ({

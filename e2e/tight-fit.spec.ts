@@ -1,8 +1,9 @@
-import { placeOrder, puneCrew } from '../server/src/testing/people';
+import type { Order } from '@chicken-mutton/core';
+import { move, placeOrder, puneCrew } from '../server/src/testing/people';
 import { button, field, shown, TWO_KEBABS } from './support/checkout-steps';
 import { openApp } from './support/device-state';
 import { inspect } from './support/inspect';
-import { AT_THE_KITCHEN, cardOf, pickUp } from './support/staff-steps';
+import { AT_THE_KITCHEN, cardOf, markReady, pickUp } from './support/staff-steps';
 import { expect, test } from './support/test';
 
 test.use({ viewport: { width: 320, height: 568 }, ...AT_THE_KITCHEN });
@@ -16,6 +17,32 @@ test('a notice that appears in the footer leaves the focused field in view', asy
 
   await button(page, 'Move my cart there').click();
   await inspect(page, 'checkout-move-cart', 'Move your cart?');
+});
+
+test('in a rush, a count jumps all the way to its lane, and new orders move no ticket', async ({ page, server }) => {
+  const { kitchen, takeTo } = await puneCrew(server);
+  const orders: Order[] = [];
+  for (let round = 0; round < 10; round++) {
+    for (const status of ['placed', 'accepted', 'preparing', 'ready'] as const) {
+      orders.push(await takeTo((await placeOrder(server)).order.id, status));
+    }
+  }
+  await page.clock.install();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp(page, server, '/kitchen', { account: kitchen });
+  await button(page, '10 Preparing').click();
+  await expect(cardOf(page, { number: 7 })).toBeInViewport({ ratio: 1 });
+  // The list starts to hold its place 200 ms after a jump.
+  await page.clock.runFor(200);
+
+  await move(kitchen, orders[0]!.id, 'rejected');
+  for (let placed = 0; placed < 3; placed++) await placeOrder(server);
+  await expect(button(page, '12 Placed')).toBeVisible();
+  await expect(cardOf(page, { number: 3 })).toBeInViewport({ ratio: 0.9 });
+  await markReady(page, { number: 3 });
+  await expect(button(page, '11 Ready')).toBeVisible();
+  await button(page, '12 Placed').click();
+  await expect(cardOf(page, { number: 5 })).toBeInViewport({ ratio: 1 });
 });
 
 test("a rider's long list draws only the orders in view, and reaches the last", async ({ page, server }) => {

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useAnswer } from '@/lib/kitchen/answer';
 
-const PREP_MINUTES = [10, 15, 20, 25, 30, 40];
+const PREP_MINUTES = [10, 15, 20, 25, 30, 40, 60, 90];
 const USUAL_PREP_MINUTES = 20;
 const REASONS = ['A dish is sold out', 'Kitchen too busy', 'Closing soon', 'No rider available'];
 

@@ -40,15 +40,13 @@ function LaneShortcut({ lane: { name, orders }, onPress }: { lane: Lane; onPress
 export function StackedLanes({ lanes, onMove }: { lanes: Lane[]; onMove: OnMove }): ReactElement {
   const list = useRef<ListRef<Row>>(null);
   const rows = useMemo(() => lanes.flatMap((lane): Row[] => [lane, ...lane.orders]), [lanes]);
+  // Not animated: the list, holding its place as tickets come and go, would stop the scroll half-way.
+  const jumpTo = (lane: Lane): void => void list.current?.scrollToIndex({ index: rows.indexOf(lane), animated: false });
   return (
     <>
       <View className="flex-row flex-wrap gap-1.5 px-gutter pb-2">
         {lanes.map((lane) => (
-          <LaneShortcut
-            key={lane.name}
-            lane={lane}
-            onPress={() => void list.current?.scrollToIndex({ index: rows.indexOf(lane) })}
-          />
+          <LaneShortcut key={lane.name} lane={lane} onPress={() => jumpTo(lane)} />
         ))}
       </View>
       <List

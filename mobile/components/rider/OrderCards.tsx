@@ -29,7 +29,9 @@ function OrderCard({ order, tile, place, badge, children }: OrderCardProps): Rea
         {tile}
         <View className="flex-1">
           <Text variant="title" level={3}>{`#${order.number}`}</Text>
-          <Text color="muted">{place}</Text>
+          <Text color="muted" numberOfLines={3}>
+            {place}
+          </Text>
         </View>
       </View>
       <View className="flex-row flex-wrap gap-1.5">

@@ -63,7 +63,7 @@ export function Banner({
       )}
     >
       <Icon icon={icon} color={color} />
-      <View className={classes('flex-1 gap-0.5', compact && 'py-1.5')}>
+      <View className={classes('flex-1 gap-0.5', compact && (message ? 'py-3' : 'py-1.5'))}>
         {title ? (
           <Text weight="bold" color={color}>
             {title}
