@@ -69,7 +69,7 @@ test('a rider whose list is out of date is told, and keeps the address offline',
   await button(page, /^Cash collected/).click();
   await button(page, 'Back').click();
   await button(page, 'Sign out').click();
-  await inspect(page, 'rider-sign-out', /lost if you sign out now/);
+  await inspect(page, 'rider-sign-out', 'Sign out anyway');
 });
 
 test('tracking never shows an order that it cannot fetch as live', async ({ page, server }) => {
