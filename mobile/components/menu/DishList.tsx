@@ -1,6 +1,7 @@
 import { memo, useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Keyboard, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { List, type ListRef, type ListRenderItem } from '@/components/ui/List';
+import { useAfterFirstPaint } from '@/lib/after-first-paint';
 import type { MenuRow } from '@/lib/menu/listing';
 import type { DishActions } from './dish-actions';
 import { DishCard } from './DishCard';
@@ -11,6 +12,8 @@ import type { MenuLayout } from './layout';
 const CONTENT_STYLE = { paddingBottom: 92 };
 // Rows are replaced wholesale by a search or a change of section; none of them should be held in place.
 const NO_ANCHOR = { disabled: true };
+// A screenful at once, since each further batch lays the page out again.
+const FIRST_DRAW = { initialDrawBatchSize: 5 };
 const keyOf = (row: MenuRow): string => row.key;
 const kindOf = (row: MenuRow): string => row.kind;
 
@@ -34,6 +37,7 @@ export const DishList = memo(function DishList(props: DishListProps): ReactEleme
   // A short last group cannot reach the top, so after a jump the chosen chip is trusted over the scroll position.
   const jumps = useRef(0);
   const scrolled = useRef(false);
+  const drawsAhead = useAfterFirstPaint();
 
   useImperativeHandle(ref, () => ({
     scrollToTop() {
@@ -81,7 +85,8 @@ export const DishList = memo(function DishList(props: DishListProps): ReactEleme
       getItemType={kindOf}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      drawDistance={250}
+      drawDistance={drawsAhead ? 250 : 0}
+      overrideProps={FIRST_DRAW}
       maintainVisibleContentPosition={NO_ANCHOR}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"

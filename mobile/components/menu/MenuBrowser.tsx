@@ -5,6 +5,7 @@ import { OrderAgainCard } from '@/components/orders/OrderAgainCard';
 import { OrdersOnTheirWay } from '@/components/tracking/OrdersOnTheirWay';
 import { classes } from '@/components/ui/classes';
 import { Segments } from '@/components/ui/Segments';
+import { useAfterFirstPaint } from '@/lib/after-first-paint';
 import { DISH_FILTERS, dishesIn, groupDishes, isSearch, rowsOf } from '@/lib/menu/listing';
 import type { DishFilter, MenuView } from '@/lib/menu/listing';
 import { useOfflinePictures } from '@/lib/menu/offline-pictures';
@@ -42,6 +43,7 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
   const { add, question } = useAddDish();
   const actions = useMemo(() => ({ open, add }), [open, add]);
   useOfflinePictures(dishes);
+  const showsChips = useAfterFirstPaint();
 
   // A control answers in the next frame, and the list follows it.
   const listedCategory = useDeferredValue(category);
@@ -116,7 +118,8 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
             className={columns === 2 ? 'my-2 ml-gutter w-[280px]' : classes('mx-gutter mt-2', !hasChips && 'mb-2')}
           />
         )}
-        {hasChips && (
+        {hasChips && !showsChips && <View className="h-[52px]" />}
+        {hasChips && showsChips && (
           <MenuChips
             offered={offered}
             filters={filters}

@@ -2,9 +2,12 @@
  * Starts the app in a browser. A first visit brings the static page to life. A returning device would only be sent
  * on from it, so that one reads its data and fetches its screens first, and draws the right one straight away.
  */
-/* eslint-disable @typescript-eslint/no-require-imports -- these modules act when loaded, so the moment matters */
-// This also sets up `import()`.
+import '@expo/metro-runtime';
+// Loaded at once, unlike what is imported by name, because it sets up `import()`.
 import 'expo';
+import { registerRootComponent } from 'expo';
+import { App } from 'expo-router/build/qualified-entry';
+import { renderRootComponent } from 'expo-router/build/renderRootComponent';
 import { fetchLaterScreens } from '@/components/shell/Later';
 import { homeFor } from '@/lib/navigation';
 import { restoreDevice } from '@/lib/start-up';
@@ -12,20 +15,18 @@ import { useAreaStore } from '@/store/area';
 import { useAccount } from '@/store/session';
 import { isMarkedReturning } from './returning-mark';
 
-async function prepareReturn(): Promise<void> {
+async function launchReturning(): Promise<void> {
   // A failure of either is shown by the screens.
   const ready = Promise.allSettled([fetchLaterScreens(), restoreDevice()]);
-  // The router's own modules can run while the screens are on their way.
-  require('expo-router');
+  // A module runs when first named, and the router's can run while the screens are on their way.
+  const root = App;
   await ready;
   const home = homeFor(useAccount.getState().account?.user, useAreaStore.getState().area);
   if (home && location.pathname === '/') history.replaceState(null, '', home);
   Object.assign(globalThis, { __EXPO_ROUTER_HYDRATE__: false });
+  // Not in a transition, as the router would: there is nothing yet on the page that the pauses could serve.
+  registerRootComponent(root);
 }
 
-function startRouter(): void {
-  require('expo-router/entry');
-}
-
-if (isMarkedReturning()) void prepareReturn().then(startRouter);
-else startRouter();
+if (isMarkedReturning()) void launchReturning();
+else renderRootComponent(App);
