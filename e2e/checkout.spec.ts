@@ -16,6 +16,7 @@ import {
   TWO_KEBABS,
 } from './support/checkout-steps';
 import { openApp } from './support/device-state';
+import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
 test('a guest orders in an Indian script with a pasted phone and PIN code, and back leads Home', async ({
@@ -86,6 +87,7 @@ test('scenario 4: a price that rose is agreed to before anything is placed', asy
   await justBeforeOrdering(page, () => reprice(server, 'Chicken Seekh Kebab', 22_000));
   await placeOrderButton(page).click();
   await expect(page.getByRole('dialog')).toContainText('The total is now ₹492 instead of ₹450.');
+  await inspect(page, 'checkout-new-total', 'The total has changed');
   expect(await storedOrders(server)).toEqual([]);
 
   await button(page, 'Order for ₹492').click();

@@ -3,7 +3,7 @@ import { bodyOf, placeOrder, PUNE_ADDRESS, puneCrew, signIn } from '../server/sr
 import { button, shown, TWO_KEBABS } from './support/checkout-steps';
 import { openApp } from './support/device-state';
 import { inspect } from './support/inspect';
-import { controlNetwork } from './support/network';
+import { controlNetwork, OUTAGE } from './support/network';
 import { openTab } from './support/profile-steps';
 import { AT_THE_KITCHEN, cardOf, pickUp, pressOnCard } from './support/staff-steps';
 import { expect, test } from './support/test';
@@ -126,4 +126,12 @@ test("a customer's screens while the server is slow or failing, and their dialog
   await network('failing');
   await button(page, 'Delete address').click();
   await inspect(page, 'addresses-delete-failed', /cannot save or read/);
+});
+
+test('an order on its way stays within reach when the menu cannot load', async ({ page, server }) => {
+  const { order, customer } = await placeOrder(server);
+  await page.route('**/api/kitchens/*/menu', (route) => route.fulfill({ status: 503, json: OUTAGE }));
+  await openApp(page, server, '/home', { guestOrders: { [order.id]: customer.token } });
+  await expect(shown(page, 'That did not load')).toBeVisible();
+  await inspect(page, 'menu-error', button(page, /^Track order 1/));
 });

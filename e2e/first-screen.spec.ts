@@ -46,6 +46,13 @@ test('a returning customer is not shown the PIN code field while the code arrive
   await expect(page).toHaveURL('/home');
 });
 
+test('a returning device fetches its screens before it draws anything', async ({ page, server }) => {
+  await openApp(page, server, '/api/health');
+  await page.route('**/later-screens-*', () => {});
+  await Promise.all([page.waitForRequest('**/later-screens-*'), page.goto('/', { waitUntil: 'commit' })]);
+  expect(await page.evaluate('location.pathname')).toBe('/');
+});
+
 test('a device whose saved area cannot be read starts at Splash', async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('chicken-mutton.area', '{"sta'));
   await page.goto('/');

@@ -1,6 +1,7 @@
 import { findDish } from '../server/src/testing/people';
 import { openApp } from './support/device-state';
 import { button, cartBar, listedDishes, replaceMenu, search } from './support/menu-steps';
+import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
 test('chips jump to a group and follow the scroll, and the place is kept over a visit to the cart', async ({
@@ -85,6 +86,7 @@ test("after a change of area, adding asks before it clears the other kitchen's c
 
   await search(page, 'chicken 65');
   await button(page, 'Add Chicken 65').click();
+  await inspect(page, 'menu-new-cart', 'Start a new cart?');
   await button(page, 'Keep my cart').click();
   await expect(cartBar(page)).toContainText('2 items');
 

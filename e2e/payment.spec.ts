@@ -17,6 +17,7 @@ import {
   TWO_KEBABS,
 } from './support/checkout-steps';
 import { openApp } from './support/device-state';
+import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
 async function openSheet(page: Page, server: TestServer, method: string) {
@@ -85,10 +86,21 @@ test('after a reload in mid-payment, the same order can be paid, and only then i
   await expect.poll(() => cartLines(page)).toEqual([]);
 });
 
+test('a payment that does not start says so, and can be tried again', async ({ page, server }) => {
+  await page.route('**/payments', (route) => route.abort());
+  await openSheet(page, server, 'UPI');
+  await inspect(page, 'payment-not-started', 'The payment did not start');
+  await page.unroute('**/payments');
+  await button(page, 'Try again').click();
+  await expect(shown(page, 'The payment did not start')).toBeHidden();
+  await expect(button(page, /^Pay/)).toBeVisible();
+});
+
 test('a closed sheet can be cancelled, and silence ends the order after 15 minutes', async ({ page, server }) => {
   await openSheet(page, server, 'UPI');
   await button(page, 'Close').click();
   await button(page, 'Cancel order').click();
+  await inspect(page, 'payment-cancel', 'Cancel this order?');
   await button(page, 'Yes, cancel it').click();
   await expect(shown(page, 'Nothing was charged, and your cart is as you left it.')).toBeVisible();
 
@@ -153,7 +165,8 @@ test.describe('with a gateway that has its own page', () => {
     await button(page, 'Cancel order').click();
     await button(page, 'Yes, cancel it').click();
     await expect(shown(page, 'Anything you paid is refunded')).toBeVisible();
-    await expect.poll(() => storedOrders(server)).toMatchObject([{ status: 'cancelled', paymentStatus: 'refunded' }]);
+    await server.advance(30_000);
+    expect(await storedOrders(server)).toMatchObject([{ status: 'cancelled', paymentStatus: 'refunded' }]);
   });
 
   test("a page without https is not opened, and the provider's own word arrives by socket", async ({

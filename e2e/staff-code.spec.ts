@@ -10,6 +10,7 @@ import { STAFF } from '../server/src/testing/people';
 import { testClock } from '../server/src/testing/test-server';
 import { button, field, shown } from './support/checkout-steps';
 import { inspect } from './support/inspect';
+import { openTab } from './support/profile-steps';
 import { test as base, expect } from './support/test';
 
 /** A live server with no SMS or e-mail. The browser's header plays its TLS proxy. */
@@ -49,4 +50,16 @@ test("on a live server that sends no codes, a cook signs in with the owner's cod
   await field(page, 'One-time code').fill(code);
   await expect(page).toHaveURL('/kitchen');
   await expect(shown(page, 'No open orders')).toBeVisible();
+});
+
+test('on such a server a guest is not invited to an account that they cannot have', async ({ page }) => {
+  await page.goto('/');
+  await field(page, 'PIN code').fill('411001');
+  await button(page, /^(See|Browse) the menu/).click();
+  await openTab(page, 'Orders');
+  await inspect(page, 'orders-no-accounts', 'Orders on their way');
+  await openTab(page, 'Profile');
+  await inspect(page, 'profile-no-accounts', 'You need no account to order here.');
+  await button(page, 'Staff sign-in').click();
+  await expect(page).toHaveURL('/sign-in');
 });

@@ -3,7 +3,7 @@ import type { Page, Route, WebSocketRoute } from '@playwright/test';
 /** `failing` is a server whose database is down: sockets stay open, and every request is refused. */
 export type Condition = 'fine' | 'slow' | 'failing' | 'offline';
 
-const OUTAGE = {
+export const OUTAGE = {
   code: 'unavailable',
   message: 'Our server cannot save or read just now. Please try again in a moment.',
 };

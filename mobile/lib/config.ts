@@ -11,3 +11,8 @@ export function useConfig(): UseQueryResult<AppConfig> {
     meta: { persist: true, public: true },
   });
 }
+
+/** False on a server that can send no sign-in codes, where only staff have accounts. */
+export function useAccountsOffered(): boolean {
+  return useConfig().data?.signInChannels.length !== 0;
+}

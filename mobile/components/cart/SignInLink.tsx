@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { useConfig } from '@/lib/config';
+import { useAccountsOffered } from '@/lib/config';
 import { useSession } from '@/store/session';
 
 /** For a guest, on a server that can send sign-in codes. The cart survives signing in. */
 export function SignInLink(): ReactElement | null {
   const { user } = useSession();
-  const channels = useConfig().data?.signInChannels ?? [];
-  if (user || channels.length === 0) return null;
+  const accountsOffered = useAccountsOffered();
+  if (user || !accountsOffered) return null;
   return <Button variant="link" label="Sign in" className="-mr-3" onPress={() => router.push('/sign-in')} />;
 }

@@ -25,7 +25,7 @@ export function UnansweredCheckout({ unanswered }: { unanswered: UnansweredOrder
       <Banner
         tone="warning"
         title="Confirming your order"
-        message="The connection dropped before we heard back, so the kitchen may already have it. We keep checking, even if you restart the app, and it will never be placed twice."
+        message="We have had no clear answer, so the kitchen may already have it. We keep checking, even if you restart the app, and it will never be placed twice."
       />
       <Card title="Your order">
         <OrderLines lines={unanswered.lines} />

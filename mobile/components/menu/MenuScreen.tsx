@@ -2,6 +2,8 @@ import type { Coverage } from '@chicken-mutton/core';
 import { router } from 'expo-router';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { OrdersOnTheirWay } from '@/components/tracking/OrdersOnTheirWay';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -56,6 +58,12 @@ export function MenuScreen({ area }: { area: Coverage }): ReactElement {
       scroll={false}
       wide
     >
+      {/* With dishes, these scroll away at the head of the list. */}
+      {!menu?.dishes.length && (
+        <View className="px-gutter">
+          <OrdersOnTheirWay />
+        </View>
+      )}
       {body()}
       <CartBar area={area} menu={menu} />
     </Screen>

@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { OrdersOnTheirWay } from '@/components/tracking/OrdersOnTheirWay';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useAccountsOffered } from '@/lib/config';
 import { useSession } from '@/store/session';
 import { OrderHistory } from './OrderHistory';
 
 export function OrdersScreen(): ReactElement {
   const { user } = useSession();
+  const accountsOffered = useAccountsOffered();
   if (user) {
     return (
       <Screen title="Orders" scroll={false}>
@@ -19,12 +21,21 @@ export function OrdersScreen(): ReactElement {
   return (
     <Screen title="Orders">
       <OrdersOnTheirWay />
-      <EmptyState
-        icon={ReceiptText}
-        title="Sign in to keep your orders"
-        message="An account keeps every bill and lets you reorder in a tap. As a guest, you see an order here while it is on its way."
-        action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
-      />
+      {accountsOffered ? (
+        <EmptyState
+          icon={ReceiptText}
+          title="Sign in to keep your orders"
+          message="An account keeps every bill and lets you reorder in a tap. As a guest, you see an order here while it is on its way."
+          action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
+        />
+      ) : (
+        <EmptyState
+          icon={ReceiptText}
+          title="Orders on their way"
+          message="You see an order here from when you place it until it arrives."
+          action={{ label: 'See the menu', onPress: () => router.navigate('/home') }}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useAccountsOffered } from '@/lib/config';
 import { initialsOf } from '@/lib/profile/initials';
 import { NameDialog } from './NameDialog';
 
@@ -62,6 +63,7 @@ export function IdentityCard({ user }: { user: User }): ReactElement {
 }
 
 export function GuestCard(): ReactElement {
+  const accountsOffered = useAccountsOffered();
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -70,10 +72,16 @@ export function GuestCard(): ReactElement {
           <Text variant="title" level={2}>
             Guest
           </Text>
-          <Text color="muted">Sign in to save addresses and reorder in a tap.</Text>
+          <Text color="muted">
+            {accountsOffered ? 'Sign in to save addresses and reorder in a tap.' : 'You need no account to order here.'}
+          </Text>
         </View>
       </View>
-      <Button label="Sign in" onPress={() => router.push('/sign-in')} />
+      <Button
+        label={accountsOffered ? 'Sign in' : 'Staff sign-in'}
+        variant={accountsOffered ? 'primary' : 'secondary'}
+        onPress={() => router.push('/sign-in')}
+      />
     </Card>
   );
 }

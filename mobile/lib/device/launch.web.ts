@@ -3,8 +3,6 @@
  * on from it, so that one reads its data and fetches its screens first, and draws the right one straight away.
  */
 import '@expo/metro-runtime';
-// Loaded at once, unlike what is imported by name, because it sets up `import()`.
-import 'expo';
 import { registerRootComponent } from 'expo';
 import { App } from 'expo-router/build/qualified-entry';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
@@ -16,16 +14,18 @@ import { useAccount } from '@/store/session';
 import { isMarkedReturning } from './returning-mark';
 
 async function launchReturning(): Promise<void> {
+  // A module runs when it is first named, and this one sets up `import()`.
+  const register = registerRootComponent;
   // A failure of either is shown by the screens.
   const ready = Promise.allSettled([fetchLaterScreens(), restoreDevice()]);
-  // A module runs when first named, and the router's can run while the screens are on their way.
+  // The router's modules can run while the screens are on their way.
   const root = App;
   await ready;
   const home = homeFor(useAccount.getState().account?.user, useAreaStore.getState().area);
   if (home && location.pathname === '/') history.replaceState(null, '', home);
   Object.assign(globalThis, { __EXPO_ROUTER_HYDRATE__: false });
   // Not in a transition, as the router would: there is nothing yet on the page that the pauses could serve.
-  registerRootComponent(root);
+  register(root);
 }
 
 if (isMarkedReturning()) void launchReturning();
