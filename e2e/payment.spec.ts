@@ -18,6 +18,7 @@ import {
 } from './support/checkout-steps';
 import { openApp } from './support/device-state';
 import { inspect } from './support/inspect';
+import { OUTAGE } from './support/network';
 import { expect, test } from './support/test';
 
 async function openSheet(page: Page, server: TestServer, method: string) {
@@ -87,7 +88,7 @@ test('after a reload in mid-payment, the same order can be paid, and only then i
 });
 
 test('a payment that does not start says so, and can be tried again', async ({ page, server }) => {
-  await page.route('**/payments', (route) => route.abort());
+  await page.route('**/payments', (route) => route.fulfill({ status: 503, json: OUTAGE }));
   await openSheet(page, server, 'UPI');
   await inspect(page, 'payment-not-started', 'The payment did not start');
   await page.unroute('**/payments');

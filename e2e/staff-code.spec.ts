@@ -57,7 +57,7 @@ test('on such a server a guest is not invited to an account that they cannot hav
   await field(page, 'PIN code').fill('411001');
   await button(page, /^(See|Browse) the menu/).click();
   await openTab(page, 'Orders');
-  await inspect(page, 'orders-no-accounts', 'Orders on their way');
+  await inspect(page, 'orders-no-accounts', 'Your orders show here');
   await openTab(page, 'Profile');
   await inspect(page, 'profile-no-accounts', 'You need no account to order here.');
   await button(page, 'Staff sign-in').click();

@@ -1,7 +1,7 @@
-import { formatRupees, type Coverage, type Menu } from '@chicken-mutton/core';
+import { formatRupees, type Cart, type Coverage, type Menu } from '@chicken-mutton/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { itemsText } from '@/components/orders/labels';
 import { Icon } from '@/components/ui/Icon';
@@ -33,8 +33,12 @@ function remarkOn({ obstacle, bill }: CartReview): string {
   }
 }
 
-export const CartBar = memo(function CartBar({ area, menu }: { area: Coverage; menu?: Menu }): ReactElement | null {
-  const cart = useCart();
+interface CartBarProps {
+  area: Coverage;
+  menu?: Menu;
+}
+
+const Bar = memo(function Bar({ cart, area, menu }: CartBarProps & { cart: Cart }): ReactElement | null {
   if (cart.lines.length === 0) return null;
   const items = itemsText(cart.lines);
   const review = reviewCart(cart, area, menu);
@@ -63,3 +67,8 @@ export const CartBar = memo(function CartBar({ area, menu }: { area: Coverage; m
     </View>
   );
 });
+
+export function CartBar(props: CartBarProps): ReactElement {
+  // The stepper answers a tap in the next frame, and the bar follows it.
+  return <Bar cart={useDeferredValue(useCart())} {...props} />;
+}

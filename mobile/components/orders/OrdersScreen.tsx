@@ -31,8 +31,8 @@ export function OrdersScreen(): ReactElement {
       ) : (
         <EmptyState
           icon={ReceiptText}
-          title="Orders on their way"
-          message="You see an order here from when you place it until it arrives."
+          title="Your orders show here"
+          message="Each one stays from when you place it until it arrives."
           action={{ label: 'See the menu', onPress: () => router.navigate('/home') }}
         />
       )}
