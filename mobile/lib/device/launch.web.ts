@@ -14,18 +14,18 @@ import { useAccount } from '@/store/session';
 import { isMarkedReturning } from './returning-mark';
 
 async function launchReturning(): Promise<void> {
-  // A module runs when it is first named, and this one sets up `import()`.
-  const register = registerRootComponent;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- sets up `import()` ahead of the rest of Expo
+  require('expo/src/async-require');
   // A failure of either is shown by the screens.
   const ready = Promise.allSettled([fetchLaterScreens(), restoreDevice()]);
-  // The router's modules can run while the screens are on their way.
+  // A module runs when it is first named, and the router's can run while the screens are on their way.
   const root = App;
   await ready;
   const home = homeFor(useAccount.getState().account?.user, useAreaStore.getState().area);
   if (home && location.pathname === '/') history.replaceState(null, '', home);
   Object.assign(globalThis, { __EXPO_ROUTER_HYDRATE__: false });
   // Not in a transition, as the router would: there is nothing yet on the page that the pauses could serve.
-  register(root);
+  registerRootComponent(root);
 }
 
 if (isMarkedReturning()) void launchReturning();
