@@ -23,6 +23,8 @@ const openMenu = async () => launchApp(server, { at: '/home', area: await server
 test('Add redraws only its own row and the cart bar', async () => {
   await openMenu();
   const add = await screen.findByRole('button', { name: 'Add Chicken 65' });
+  // The chips follow the first dishes, and their first draw is not the tap's doing.
+  await screen.findByRole('checkbox', { name: 'Boneless' });
   expect(screen.getAllByRole('button', { name: /^Add / }).length).toBeGreaterThan(5);
 
   mockDrawn.length = 0;
