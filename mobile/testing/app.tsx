@@ -2,7 +2,7 @@ import type { Cart, Coverage, SignedIn } from '@chicken-mutton/core';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { Agent } from 'node:http';
 import path from 'node:path';
-import { phone } from './phone';
+import { phone, whileAppRuns } from './phone';
 import type { ScriptedSocket } from './scripted-socket';
 import type { TestServer } from './server';
 import { stopTimers } from './timers';
@@ -44,7 +44,14 @@ export async function bootApp(server: TestServer, { account, area, cart, guestTo
   process.env.EXPO_PUBLIC_API_URL = server.phoneUrl;
   jest.resetModules();
   // On Node's shared agent a launch would inherit the last one's open sockets, and each copy of axios adds listeners.
-  appModule('axios').defaults.httpAgent = new Agent({ keepAlive: true, timeout: 5_000 });
+  const axios = appModule('axios');
+  axios.defaults.httpAgent = new Agent({ keepAlive: true, timeout: 5_000 });
+  // A killed app hears no reply, or it would go on to retry, even after its test file has ended.
+  const ifAlive = whileAppRuns();
+  axios.interceptors.response.use(
+    ifAlive((reply) => reply),
+    ifAlive((error) => Promise.reject(error)),
+  );
   if (account) await appModule('@/store/session').useAccount.save({ account });
   if (area) await appModule('@/store/area').useAreaStore.save({ area });
   if (cart) await appModule('@/store/cart').useCart.save(cart);
