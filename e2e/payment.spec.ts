@@ -2,6 +2,7 @@ import { PAYMENT_WINDOW_MS } from '@chicken-mutton/core';
 import type { Page } from '@playwright/test';
 import { localGateway } from '../server/src/demo/local-gateway';
 import { settlePayment } from '../server/src/payments/settle';
+import { signIn, STAFF } from '../server/src/testing/people';
 import type { TestServer } from '../server/src/testing/test-server';
 import {
   button,
@@ -111,6 +112,20 @@ test('a closed sheet can be cancelled, and silence ends the order after 15 minut
   await expect(page.getByRole('alert')).toContainText('Payment was not confirmed within 15 minutes.');
   await expect(placeOrderButton(page)).toBeEnabled();
   expect(await storedOrders(server)).toMatchObject([{ status: 'cancelled' }, { status: 'cancelled' }]);
+});
+
+test('a sheet opened again after the kitchen has closed takes no payment, and the cart is kept', async ({
+  page,
+  server,
+}) => {
+  await openSheet(page, server, 'UPI');
+  await expect(button(page, 'Pay ₹450')).toBeVisible();
+  await button(page, 'Close').click();
+  await (await signIn(server, STAFF.kitchen)).patch('/kitchen', { open: false });
+  await button(page, 'Continue to pay ₹450').click();
+  await inspect(page, 'payment-kitchen-closed', /^The kitchen has closed\./);
+  expect(await storedOrders(server)).toMatchObject([{ status: 'cancelled', paymentStatus: 'failed' }]);
+  expect(await cartLines(page)).toHaveLength(1);
 });
 
 test('a payment declined on the tracking screen also returns to Checkout', async ({ page, server }) => {

@@ -8,7 +8,9 @@ export function usePayment(orderId: string): UseQueryResult<PaymentStarted> {
   return useQuery({
     queryKey: ['payment', orderId],
     queryFn: () => paymentGateway.createPayment(orderId),
+    // Asked once each time the sheet opens, since the server then checks that the order can still be cooked.
     staleTime: Infinity,
+    gcTime: 0,
   });
 }
 

@@ -29,6 +29,10 @@ function mergeRepeats(wanted: WantedLine[]): WantedLine[] {
   return merged;
 }
 
+export function soldOutMessage(names: string[]): string {
+  return `${names.join(', ')} ${names.length > 1 ? 'are' : 'is'} sold out just now.`;
+}
+
 /** Says why these lines cannot be cooked by the area's kitchen. */
 async function refuseLines({ db }: Context, { kitchen }: Area, refused: WantedLine[]): Promise<ApiError> {
   const dishIds = [...new Set(refused.map(({ dishId }) => dishId))];
@@ -39,8 +43,7 @@ async function refuseLines({ db }: Context, { kitchen }: Area, refused: WantedLi
   if (dishes.some(({ kitchenId }) => kitchenId !== kitchen.id)) {
     return new ApiError('other_kitchen', 'This address is served by another kitchen.', { kitchenId: kitchen.id });
   }
-  const names = dishes.map(({ name }) => name).join(', ');
-  return new ApiError('sold_out', `${names} ${dishes.length > 1 ? 'are' : 'is'} sold out just now.`, { dishIds });
+  return new ApiError('sold_out', soldOutMessage(dishes.map(({ name }) => name)), { dishIds });
 }
 
 /** Prices an order from the menu as it stands. No figure from the app is used, except as a guard. */

@@ -9,11 +9,12 @@ import { askGateway } from './ask-gateway';
 import { nextCheckAt } from './checks';
 import { isAwaitingPayment } from './expiry';
 import { findAttempt, settlePayment } from './settle';
+import { cancelIfUncookable } from './uncookable';
 
 /** An order has one payment at the provider, so opening the sheet again can never charge twice. */
 export async function startPayment(context: Context, caller: Caller, orderId: string): Promise<PaymentStarted> {
   const { db, clock } = context;
-  const order = await readOwnOrder(db, caller, orderId);
+  const order = await cancelIfUncookable(context, await readOwnOrder(db, caller, orderId));
   if (!isAwaitingPayment(order, clock.now())) {
     const details = { order: await presentOrder(context, order, partyTo(order, caller)) };
     throw new ApiError('payment_not_due', 'This order is not waiting for a payment.', details);
@@ -36,7 +37,7 @@ export async function startPayment(context: Context, caller: Caller, orderId: st
         status: 'created',
         refundTries: 0,
         // Without a page of the provider's, as in the demo, nothing can be paid behind our back.
-        checkDueAt: checkoutUrl ? nextCheckAt(createdAt, createdAt) : null,
+        checkDueAt: checkoutUrl ? nextCheckAt(createdAt, order.payBy, createdAt) : null,
         createdAt,
       })
       .onConflict((conflict) => conflict.doNothing())
