@@ -2,6 +2,7 @@ import { type Order, pointBetween } from '@chicken-mutton/core';
 import type { Page } from '@playwright/test';
 import { bodyOf, move, pay, placeOrder, puneCrew, signIn } from '../server/src/testing/people';
 import { openApp } from './support/device-state';
+import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 import { expectReached, openTracking, shareFix, step, tapSocket } from './support/tracking-steps';
 
@@ -37,6 +38,24 @@ test('acceptance check 7: the timeline follows each step of a cash order without
   await expect(page.getByRole('heading', { name: 'Delivered' })).toBeVisible();
   await expect(page.getByText('Cash on delivery · Paid')).toBeVisible();
   await expect(page.getByRole('application')).toBeHidden();
+});
+
+test('a paid order rejected while the page was closed is on Home, with its refund', async ({ page, server }) => {
+  const { kitchen } = await puneCrew(server);
+  const { order, customer } = await placeOrder(server, { paymentMethod: 'upi' });
+  bodyOf(await pay(customer, order.id));
+  bodyOf(await move(kitchen, order.id, 'rejected'));
+  await openApp(page, server, '/home', { guestOrders: { [order.id]: customer.token } });
+  await inspect(page, 'home-rejected', /₹450 (refunded|on its way)/);
+
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await inspect(page, 'orders-guest-rejected', 'Lost track of a guest order?');
+  const card = page.getByRole('button', { name: /Order rejected/ });
+  await card.click();
+  await expect(page.getByText('Reason: Kitchen too busy')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Orders', exact: true })).toBeVisible();
+  await expect(card).toBeHidden();
 });
 
 test('acceptance check 8, scenario 7: the marker moves, goes stale after 60 s of silence, and recovers', async ({

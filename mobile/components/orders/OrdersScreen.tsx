@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { OrdersOnTheirWay } from '@/components/tracking/OrdersOnTheirWay';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useAccountsOffered } from '@/lib/config';
@@ -36,6 +37,7 @@ export function OrdersScreen(): ReactElement {
           action={{ label: 'See the menu', onPress: () => router.navigate('/home') }}
         />
       )}
+      <Button label="Lost track of a guest order?" variant="link" onPress={() => router.push('/help')} />
     </Screen>
   );
 }

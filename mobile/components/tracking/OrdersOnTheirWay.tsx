@@ -9,11 +9,13 @@ import { useServerNow } from '@/lib/api/clock';
 import { useReconnecting } from '@/lib/live/hooks';
 import { useOrder, useUnsettledOrders } from '@/lib/orders/hooks';
 import { formatClock } from '@/lib/time';
+import { useUnseenEndings } from '@/lib/tracking/endings';
 import { openTracking } from '@/lib/tracking/open';
-import { arrivalOf, awaitsPayment, storyOf } from '@/lib/tracking/story';
+import { arrivalOf, awaitsPayment, refundOf, storyOf } from '@/lib/tracking/story';
 import { iconFor } from './status-icons';
 
 function nextFor(order: Order, now: number): string {
+  if (hasEnded(order.status)) return refundOf(order).title;
   if (awaitsPayment(order)) return `${formatRupees(order.totalPaise)} to pay`;
   const arrival = arrivalOf(order, now);
   return arrival ? `Arriving ${formatClock(arrival.at)}` : 'Sent to the kitchen';
@@ -23,7 +25,7 @@ function OrderCard({ order }: { order: Order }): ReactElement {
   const { title } = storyOf(order);
   const now = useServerNow(5_000);
   const cutOff = useReconnecting(useOrder(order.id, { enabled: false }).isError);
-  const next = cutOff ? 'May be out of date' : nextFor(order, now);
+  const next = cutOff && !hasEnded(order.status) ? 'May be out of date' : nextFor(order, now);
   return (
     <Tappable
       aria-label={`Track order ${order.number}: ${title}. ${next} · #${order.number}`}
@@ -46,9 +48,9 @@ function OrderCard({ order }: { order: Order }): ReactElement {
   );
 }
 
-/** A card for each order that is on its way or awaits payment. Takes no room when there is none. */
+/** A card for each order that is on its way, awaits payment or was called off unseen. Takes no room without one. */
 export function OrdersOnTheirWay(): ReactElement | null {
-  const orders = useUnsettledOrders().filter(({ status }) => !hasEnded(status));
+  const orders = [...useUnseenEndings(), ...useUnsettledOrders().filter(({ status }) => !hasEnded(status))];
   if (orders.length === 0) return null;
   return (
     <View className="gap-2 pt-3">

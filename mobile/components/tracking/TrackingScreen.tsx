@@ -16,6 +16,7 @@ import { resetTo } from '@/lib/navigation';
 import { isSettled } from '@/lib/orders/cache';
 import { useOrder } from '@/lib/orders/hooks';
 import { formatDayAndClock } from '@/lib/time';
+import { useNoteEndingSeen } from '@/lib/tracking/endings';
 import { awaitsPayment } from '@/lib/tracking/story';
 import { useOrderToken } from '@/store/guest-orders';
 import { useSession } from '@/store/session';
@@ -44,6 +45,7 @@ function TrackingLost(): ReactElement {
 }
 
 function OrderScreen({ order, failing }: { order: Order; failing: boolean }): ReactElement {
+  useNoteEndingSeen(order.id);
   const playable = useConfig().data?.mode === 'demo' && !awaitsPayment(order);
   const action = hasEnded(order.status) ? (
     <Button label="Back to the menu" onPress={() => resetTo('/home')} />

@@ -2,7 +2,7 @@ import { DAY_MS, lineFor, pointBetween } from '@chicken-mutton/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { press } from '@/testing/actions';
-import { appModule, launchApp } from '@/testing/app';
+import { appModule, closeApp, launchApp } from '@/testing/app';
 import { phone } from '@/testing/phone';
 import { ScriptedSocket } from '@/testing/scripted-socket';
 import { serverForTests } from '@/testing/server';
@@ -162,6 +162,25 @@ test('a rejection gives the reason, and says that nothing was charged', async ()
   expect(screen.getByText('You were not charged')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
   await waitFor(() => expect(socket.openCount).toBe(0));
+});
+
+test('an order rejected while the app was closed is on Home until it has been opened', async () => {
+  const { order } = await follow('placed', '/home');
+  await waitFor(() => expect([...phone.storage.values()].join()).toContain(order.id));
+  await closeApp();
+  await server.as(shift.staff.cook.token).post(`/orders/${order.id}/status`, { status: 'rejected', reason: 'No gas' });
+
+  const card = /Order rejected\. You were not charged/;
+  await launchApp(server);
+  await press(card);
+  await screen.findByText('Reason: No gas');
+  await press('Back to the menu');
+  await screen.findByRole('button', { name: 'Add Chicken 65' });
+  await waitFor(() => expect(screen.queryByRole('button', { name: card })).toBeNull());
+
+  await launchApp(server);
+  await screen.findByRole('button', { name: 'Add Chicken 65' });
+  expect(screen.queryByRole('button', { name: card })).toBeNull();
 });
 
 test('cancelling just after the kitchen accepts is explained', async () => {

@@ -53,20 +53,27 @@ export function useOrderHistory(): UseInfiniteQueryResult<Order[]> {
   });
 }
 
-function unsettledOrders(): Order[] {
+function newestFirst(wanted: (order: Order) => boolean): Order[] {
   return knownOrders()
-    .filter((order) => !isSettled(order))
+    .filter(wanted)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }
 
-/** The cached orders that can still change, newest first. `CustomerLiveSync` finds them and keeps them current. */
-export function useUnsettledOrders(): Order[] {
-  const [orders, setOrders] = useState(unsettledOrders);
+/** The cached orders that are `wanted`, newest first. Pass the same function each time. */
+export function useKnownOrders(wanted: (order: Order) => boolean): Order[] {
+  const [orders, setOrders] = useState(() => newestFirst(wanted));
   useEffect(() => {
     // Put off, because a query can be created while another component is rendering.
-    const update = notifyManager.batchCalls(() => setOrders((old) => replaceEqualDeep(old, unsettledOrders())));
+    const update = notifyManager.batchCalls(() => setOrders((old) => replaceEqualDeep(old, newestFirst(wanted))));
     update();
     return queryClient.getQueryCache().subscribe(({ query }) => query.queryKey[0] === ORDER_KEY[0] && update());
-  }, []);
+  }, [wanted]);
   return orders;
+}
+
+const canChange = (order: Order): boolean => !isSettled(order);
+
+/** The cached orders that can still change. `CustomerLiveSync` finds them and keeps them current. */
+export function useUnsettledOrders(): Order[] {
+  return useKnownOrders(canChange);
 }
