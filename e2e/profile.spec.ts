@@ -3,6 +3,7 @@ import app from '../mobile/package.json' with { type: 'json' };
 import { bodyOf, placeOrder, PUNE_ADDRESS, signIn } from '../server/src/testing/people';
 import { button, field, placeOrderButton, shown, TWO_KEBABS } from './support/checkout-steps';
 import { openApp } from './support/device-state';
+import { inspect } from './support/inspect';
 import { chooseArea, deviceContents, dialogButton, openTab, signInByPhone, signOut } from './support/profile-steps';
 import { expect, test } from './support/test';
 
@@ -89,6 +90,19 @@ test('the name can be edited, and a failed save keeps what was typed', async ({ 
   await dialogButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'आशा कुलकर्णी' })).toBeVisible();
   expect(bodyOf(await account.get('/me')).name).toBe('आशा कुलकर्णी');
+});
+
+test('an e-mail account can add its phone, which Checkout then has ready', async ({ page, server }) => {
+  const email = 'asha@example.com';
+  const { demoCode: code } = bodyOf(await server.as().post('/auth/otp/request', { email }));
+  const account = server.as(bodyOf(await server.as().post('/auth/otp/verify', { email, code, name: 'Asha' })).token);
+  await openApp(page, server, '/profile', { account, cart: TWO_KEBABS });
+  await button(page, 'Edit phone').click();
+  await field(page, 'Mobile number').fill('098765-43210');
+  await dialogButton(page, 'Save').click();
+  await inspect(page, 'profile-email', '+91 9876543210');
+  await page.goto('/checkout');
+  await expect(field(page, 'Mobile number')).toHaveValue('9876543210');
 });
 
 test('a long name stays within a narrow screen', async ({ page, server }) => {

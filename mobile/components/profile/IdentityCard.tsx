@@ -4,16 +4,17 @@ import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { needsContactPhone } from '@/lib/checkout/form';
 import { useAccountsOffered } from '@/lib/config';
 import { initialsOf } from '@/lib/profile/initials';
-import { NameDialog } from './NameDialog';
+import { DetailDialog } from './DetailDialog';
 
 function Avatar({ initials }: { initials?: string }): ReactElement {
   return (
@@ -32,19 +33,28 @@ function Avatar({ initials }: { initials?: string }): ReactElement {
   );
 }
 
-function Contact({ icon, value, missing }: { icon: Glyph; value: string | null; missing: string }): ReactElement {
+interface ContactProps {
+  icon: Glyph;
+  value: string | null;
+  missing: string;
+  children?: ReactNode;
+}
+
+function Contact({ icon, value, missing, children }: ContactProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2.5">
       <Icon icon={icon} size={18} color="hint" />
       <Text color={value ? 'ink' : 'muted'} className="flex-1">
         {value ?? missing}
       </Text>
+      {children}
     </View>
   );
 }
 
 export function IdentityCard({ user }: { user: User }): ReactElement {
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useState<'name' | 'phone'>();
+  const close = (): void => setEditing(undefined);
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -52,12 +62,17 @@ export function IdentityCard({ user }: { user: User }): ReactElement {
         <Text variant="title" level={2} className="flex-1">
           {user.name}
         </Text>
-        <IconButton icon={Pencil} label="Edit name" variant="filled" onPress={() => setEditing(true)} />
+        <IconButton icon={Pencil} label="Edit name" variant="filled" onPress={() => setEditing('name')} />
       </View>
       <Divider />
-      <Contact icon={Smartphone} value={user.phone && `+91 ${user.phone}`} missing="No phone number" />
+      <Contact icon={Smartphone} value={user.phone && `+91 ${user.phone}`} missing="No phone number">
+        {needsContactPhone(user) && (
+          <IconButton icon={Pencil} label="Edit phone" variant="filled" onPress={() => setEditing('phone')} />
+        )}
+      </Contact>
       <Contact icon={Mail} value={user.email} missing="No e-mail address" />
-      <NameDialog visible={editing} name={user.name} onClose={() => setEditing(false)} />
+      <DetailDialog detail="name" visible={editing === 'name'} saved={user.name} onClose={close} />
+      <DetailDialog detail="phone" visible={editing === 'phone'} saved={user.phone ?? ''} onClose={close} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
-import type { User } from '@chicken-mutton/core';
+import type { ProfileChange, User } from '@chicken-mutton/core';
 import { api } from '@/lib/api/client';
 import { updateUser } from '@/store/session';
 
-export async function changeName(name: string): Promise<void> {
-  updateUser(await api.patch<User>('/me', { name }));
+export async function changeProfile(change: ProfileChange): Promise<void> {
+  updateUser(await api.patch<User>('/me', change));
 }

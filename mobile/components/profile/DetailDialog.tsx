@@ -1,24 +1,43 @@
 import { FIELDS } from '@chicken-mutton/core';
 import { useMutation } from '@tanstack/react-query';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Field } from '@/components/ui/Field';
 import { errorText } from '@/lib/api/errors';
-import { changeName } from '@/lib/profile/api';
+import { changeProfile } from '@/lib/profile/api';
 
-interface NameDialogProps {
+const INPUTS = {
+  name: {
+    label: 'Your name',
+    icon: UserRound,
+    hint: 'The kitchen and your rider see it on new orders.',
+    autoComplete: 'name',
+    autoCapitalize: 'words',
+  },
+  phone: {
+    label: 'Mobile number',
+    icon: Smartphone,
+    hint: 'For the rider to call you. You still sign in by e-mail.',
+    autoComplete: 'tel',
+    inputMode: 'tel',
+  },
+} as const;
+
+interface DetailDialogProps {
+  detail: keyof typeof INPUTS;
   visible: boolean;
-  name: string;
+  saved: string;
   onClose: () => void;
 }
 
 /** Stays mounted while closed, so that a stray tap outside it does not lose what was typed. */
-export function NameDialog({ visible, name, onClose }: NameDialogProps): ReactElement {
+export function DetailDialog({ detail, visible, saved, onClose }: DetailDialogProps): ReactElement {
   const [typed, setTyped] = useState<string>();
   const [problem, setProblem] = useState<string>();
   const save = useMutation({
-    mutationFn: changeName,
+    mutationFn: changeProfile,
     onSuccess() {
       setTyped(undefined);
       onClose();
@@ -26,15 +45,15 @@ export function NameDialog({ visible, name, onClose }: NameDialogProps): ReactEl
   });
 
   function submit(): void {
-    const parsed = FIELDS.name(typed ?? name);
+    const parsed = FIELDS[detail](typed ?? saved);
     if (!parsed.ok) setProblem(parsed.message);
-    else if (!save.isPending) save.mutate(parsed.value);
+    else if (!save.isPending) save.mutate({ [detail]: parsed.value });
   }
 
   return (
     <ConfirmDialog
       visible={visible}
-      title="Edit name"
+      title={`Edit ${detail}`}
       confirmLabel="Save"
       busy={save.isPending}
       error={save.error ? errorText(save.error) : undefined}
@@ -42,14 +61,10 @@ export function NameDialog({ visible, name, onClose }: NameDialogProps): ReactEl
       onClose={onClose}
     >
       <Field
-        label="Your name"
-        icon={UserRound}
-        hint="The kitchen and your rider see it on new orders."
-        autoComplete="name"
-        autoCapitalize="words"
+        {...INPUTS[detail]}
         autoFocus
         enterKeyHint="done"
-        value={typed ?? name}
+        value={typed ?? saved}
         error={problem}
         onChangeText={(text) => {
           setTyped(text);
