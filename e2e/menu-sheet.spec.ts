@@ -40,7 +40,7 @@ test('the sheet tells all about a dish, keeps a running price and stops a merged
   await expect(sheet).toBeHidden();
   await expect(page.getByText('7 full, 4 half')).toBeVisible();
   await button(page, 'Remove one Chicken Seekh Kebab').click();
-  await expect(cartBar(page)).toContainText('10 items · ₹1,760');
+  await expect(cartBar(page)).toContainText('10 items · ₹1,878');
 });
 
 test('the sheet works by keyboard alone, and gives the focus back', async ({ page, server }) => {
@@ -59,7 +59,7 @@ test('the sheet works by keyboard alone, and gives the focus back', async ({ pag
     await expect(page.locator(':focus')).toHaveAccessibleName(name);
     if (key) await page.keyboard.press(key);
   }
-  await expect(cartBar(page)).toContainText('2 items · ₹680');
+  await expect(cartBar(page)).toContainText('2 items · ₹744');
   await expect(button(page, 'Add one Chicken Biryani')).toBeFocused();
 });
 

@@ -60,7 +60,7 @@ test('the stepper counts what is in the cart and explains the limit of 10', asyn
   await button(page, 'Add Chicken 65').click();
   await button(page, 'Add one Chicken 65').click({ clickCount: 10 });
   await expect(page.getByText('You can order up to 10 of each portion.')).toBeVisible();
-  await expect(cartBar(page)).toContainText('10 items · ₹2,400');
+  await expect(cartBar(page)).toHaveAccessibleName('View cart, 10 items, ₹2,550. With delivery and tax');
 });
 
 test('a twenty-first line is refused with the reason, in the list and in the sheet', async ({ page, server }) => {

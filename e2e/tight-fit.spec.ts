@@ -19,6 +19,11 @@ test('a notice that appears in the footer leaves the focused field in view', asy
   await inspect(page, 'checkout-move-cart', 'Move your cart?');
 });
 
+test("the menu's header has room for the area's name", async ({ page, server }) => {
+  await openApp(page, server, '/home', { pincode: '500001' });
+  expect(await shown(page, 'Hyderabad 500001').evaluate((name) => name.scrollWidth - name.clientWidth)).toBe(0);
+});
+
 test('in a rush, a count jumps all the way to its lane, and new orders move no ticket', async ({ page, server }) => {
   const { kitchen, takeTo } = await puneCrew(server);
   const orders: Order[] = [];

@@ -16,7 +16,7 @@ const ARROW = <Icon icon={ChevronRight} size={18} strokeWidth={3} color="white" 
 function remarkOn({ obstacle, bill }: CartReview): string {
   switch (obstacle?.kind) {
     case undefined:
-      return bill.deliveryFeePaise > 0 ? 'Plus delivery and tax' : 'Plus tax. Free delivery';
+      return bill.deliveryFeePaise > 0 ? 'With delivery and tax' : 'With tax. Free delivery';
     case 'no_area':
     case 'not_served':
       return 'We do not deliver here yet';
@@ -42,7 +42,8 @@ const Bar = memo(function Bar({ cart, area, menu }: CartBarProps & { cart: Cart 
   if (cart.lines.length === 0) return null;
   const items = itemsText(cart.lines);
   const review = reviewCart(cart, area, menu);
-  const total = formatRupees(review.bill.subtotalPaise);
+  // Until the cart can be ordered, the remark has no room to explain charges, and the minimum counts dishes alone.
+  const total = formatRupees(review.obstacle ? review.bill.subtotalPaise : review.bill.totalPaise);
   const remark = remarkOn(review);
 
   return (

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
@@ -35,6 +35,9 @@ const AreaButton = memo(function AreaButton({ area }: { area: Coverage }): React
   );
 });
 
+/** On anything narrower, the promise would cut the area's name short. */
+const PROMISE_FROM = 360;
+
 const PROMISE = (
   <Text variant="caption" weight="semibold" color="white" maxFontSizeMultiplier={1.2} className="text-right">
     {'Fresh, never frozen.\nDelivered hot.'}
@@ -50,6 +53,7 @@ interface MenuHeaderProps {
 }
 
 export function MenuHeader({ area, query, onQuery, wide }: MenuHeaderProps): ReactElement {
+  const { width } = useWindowDimensions();
   const search = (
     <SearchField
       label="Search dishes"
@@ -64,7 +68,7 @@ export function MenuHeader({ area, query, onQuery, wide }: MenuHeaderProps): Rea
       <View className={classes('flex-row items-center justify-between', wide ? 'gap-8' : 'gap-2')}>
         <AreaButton area={area} />
         {wide && search}
-        {PROMISE}
+        {width >= PROMISE_FROM && PROMISE}
       </View>
       {!wide && search}
     </View>
