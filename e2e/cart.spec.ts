@@ -1,3 +1,4 @@
+import { indianDateTime, LIVE_REFETCH_MS } from '@chicken-mutton/core';
 import { findDish, signIn, STAFF } from '../server/src/testing/people';
 import { button, checkoutButton, field, placeOrderButton, reprice, shown, TWO_KEBABS } from './support/checkout-steps';
 import { openApp } from './support/device-state';
@@ -86,4 +87,18 @@ test('offline, the cart is read-only and an order cannot be placed', async ({ pa
   await expect(button(page, `Add one ${KEBAB}`)).toBeDisabled();
   await context.setOffline(false);
   await expect(button(page, `Add one ${KEBAB}`)).toBeEnabled();
+});
+
+test('a cart opened before opening time can be ordered once the hours begin', async ({ page, server }) => {
+  const hour = Number(indianDateTime(server.clock.now()).slice(11, 13));
+  const hours = JSON.stringify([{ opens: ((hour + 2) % 24) * 60, closes: ((hour + 6) % 24) * 60 }]);
+  await server.running.context.db.updateTable('kitchens').set({ hours }).execute();
+  await page.clock.install();
+  await openApp(page, server, '/cart', { cart: TWO_KEBABS });
+  await expect(shown(page, /closed just now/)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  await server.advance(3 * 60 * 60_000);
+  await page.clock.fastForward(LIVE_REFETCH_MS);
+  await expect(checkoutButton(page)).toBeEnabled();
 });

@@ -27,7 +27,7 @@ async function startShift(page: Page, phone: string) {
 /** How far apart the rider's pin and the door's are drawn, in points. */
 async function gapOnMap(page: Page) {
   const [rider, door] = await Promise.all(
-    ['Rider', 'You'].map((name) => page.getByRole('img', { name, exact: true }).boundingBox()),
+    ['Rider', 'PIN 411001'].map((name) => page.getByRole('img', { name, exact: true }).boundingBox()),
   );
   return Math.hypot(rider!.x - door!.x, rider!.y - door!.y);
 }
@@ -76,7 +76,7 @@ test('a guest, the kitchen and a rider take a cash order from PIN code to delive
 
     const [{ address }] = await storedOrders(server);
     await rideTo(rider, JSON.parse(address as string));
-    await expect(shown(guest, /^At the door$/)).toBeVisible();
+    await expect(shown(guest, /^In the area$/)).toBeVisible();
     await expect.poll(() => gapOnMap(guest)).toBeLessThan(gapAtKitchen / 2);
   });
 

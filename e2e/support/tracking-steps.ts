@@ -1,7 +1,7 @@
 import type { LocationFix, Order } from '@chicken-mutton/core';
 import { expect, type Page } from '@playwright/test';
 import type { ApiClient } from '../../server/src/testing/api-client';
-import { bodyOf, placeOrder } from '../../server/src/testing/people';
+import { bodyOf, placeOrder, PUNE_ADDRESS } from '../../server/src/testing/people';
 import type { TestServer } from '../../server/src/testing/test-server';
 import { openApp } from './device-state';
 
@@ -12,9 +12,11 @@ export async function expectReached(page: Page, ...labels: string[]) {
   for (const label of labels) await expect(step(page, label)).toHaveAccessibleName(/\d:\d\d [ap]m$/);
 }
 
-/** Places a guest's cash order and opens its tracking screen. */
+const PINNED = { ...PUNE_ADDRESS, lat: 18.5116, lng: 73.8803 };
+
+/** Places a guest's cash order to a door with a map pin, and opens its tracking screen. */
 export async function openTracking(page: Page, server: TestServer, changes: object = {}) {
-  const { order, customer } = await placeOrder(server, changes);
+  const { order, customer } = await placeOrder(server, { address: PINNED, ...changes });
   await openApp(page, server, `/track?id=${order.id}`, { guestOrders: { [order.id]: customer.token } });
   await expectReached(page, 'Placed');
   return { order, customer };

@@ -32,7 +32,6 @@ function phoneAt(position?: Point) {
 }
 
 async function orderKebabsAsGuest() {
-  await press('Use my location');
   await screen.findByText('We deliver here');
   await press('See the menu');
   await type('Search dishes', 'chicken seekh');
@@ -45,6 +44,7 @@ async function orderKebabsAsGuest() {
   await type('Your name', 'Imran Shaikh');
   await type('Mobile number', '98123 45678');
   await type('House or flat', 'Flat 4B');
+  await type('PIN code', '411001');
   await press('Place order · ₹450');
   await expectStep('Placed');
 }

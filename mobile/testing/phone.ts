@@ -15,7 +15,9 @@ class Phone {
   keychainOptions = new Map<string, object>();
   /** So many of the next keychain reads throw. */
   failingKeychainReads = 0;
+  /** The answer to the system's question, given already unless `locationAsked` is false. */
   locationAllowed = false;
+  locationAsked = true;
   /** False, as in Expo Go, makes starting background location throw. */
   backgroundLocationWorks = true;
   position: Fix | undefined;

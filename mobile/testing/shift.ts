@@ -1,4 +1,4 @@
-import { TIMELINE, type Order, type OrderStatus, type SignedIn } from '@chicken-mutton/core';
+import { TIMELINE, type Order, type OrderStatus, type Point, type SignedIn } from '@chicken-mutton/core';
 import type { TestServer } from './server';
 
 let guests = 0;
@@ -21,12 +21,12 @@ export function shiftForTests(server: TestServer) {
   }
 
   /** A guest's cash order of ₹450. */
-  async function guestOrderAt(status: (typeof TIMELINE)[number]) {
+  async function guestOrderAt(status: (typeof TIMELINE)[number], pin: Point | null = { lat: 18.53, lng: 73.87 }) {
     const dish = (await server.menu()).dishes.find(({ name }) => name === 'Chicken Seekh Kebab');
     const request = {
       lines: [{ dishId: dish?.id, portion: 'full', qty: 2 }],
       paymentMethod: 'cod',
-      address: { line1: 'Flat 4B', pincode: '411001', lat: 18.53, lng: 73.87 },
+      address: { line1: 'Flat 4B', pincode: '411001', ...pin },
       guestName: 'Imran Shaikh',
       guestPhone: `${9820000000 + guests++}`,
     };

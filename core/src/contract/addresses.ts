@@ -32,11 +32,14 @@ const addressLines = z.object({
   state: z.string(),
 });
 
+const approximate = z.boolean().describe("No map pin was set, so `lat` and `lng` are only the PIN code's centre.");
+
 export const addressSchema = addressLines.extend({
   id: z.string(),
   userId: z.string(),
   lat: z.number().nullable().describe('Null only for an unknown PIN code with no map pin.'),
   lng: z.number().nullable(),
+  approximate,
   isDefault: z.boolean(),
 });
 export type Address = z.infer<typeof addressSchema>;
@@ -44,5 +47,10 @@ export type Address = z.infer<typeof addressSchema>;
 export const addressListSchema = z.object({ addresses: z.array(addressSchema) });
 export type AddressList = z.infer<typeof addressListSchema>;
 
-export const addressSnapshotSchema = addressLines.extend({ lat: z.number(), lng: z.number() });
+export const addressSnapshotSchema = addressLines.extend({
+  lat: z.number(),
+  lng: z.number(),
+  // Orders from 0.1.0 did not record it.
+  approximate: approximate.optional(),
+});
 export type AddressSnapshot = z.infer<typeof addressSnapshotSchema>;

@@ -24,7 +24,7 @@ import { errorText, refusalOf } from '@/lib/api/errors';
 import { useCoverage } from '@/lib/coverage/hooks';
 import { goBack } from '@/lib/navigation';
 import { useAddressDraft } from '@/store/address-draft';
-import { useArea } from '@/store/area';
+import { statedPincode, useArea } from '@/store/area';
 import { chooseAddress } from '@/store/checkout';
 import { AddressBookGate } from './AddressBookGate';
 import { labelIcon } from './AddressCard';
@@ -42,7 +42,7 @@ interface AddressFormProps {
 
 function AddressForm({ title, address, fromCheckout }: AddressFormProps): ReactElement {
   const id = address?.id ?? null;
-  const areaPincode = useArea()?.pincode;
+  const areaPincode = statedPincode(useArea());
   const untouched = address ? valuesOfAddress(address) : blankAddress(areaPincode);
   const [restored, setRestored] = useState(() => {
     const { draft } = useAddressDraft.getState();

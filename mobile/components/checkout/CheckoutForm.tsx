@@ -20,7 +20,7 @@ import { placeOrder } from '@/lib/checkout/place-order';
 import { useRefusal } from '@/lib/checkout/refusals';
 import { useConfig } from '@/lib/config';
 import { useCoverage } from '@/lib/coverage/hooks';
-import { useArea } from '@/store/area';
+import { statedPincode, useArea } from '@/store/area';
 import { useCart } from '@/store/cart';
 import { chooseAddress, useCheckoutChoices } from '@/store/checkout';
 import { clearSetback, useProgress } from '@/store/placement';
@@ -43,7 +43,7 @@ export function CheckoutForm(): ReactElement {
   const [choosingAddress, setChoosingAddress] = useState(false);
 
   const form = useForm<CheckoutValues>({
-    defaultValues: startingValues(useCheckoutChoices.getState().typed, user, browsed?.pincode),
+    defaultValues: startingValues(useCheckoutChoices.getState().typed, user, statedPincode(browsed)),
   });
   useEffect(
     () =>

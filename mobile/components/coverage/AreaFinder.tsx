@@ -1,4 +1,4 @@
-import { FIELDS, type Coverage } from '@chicken-mutton/core';
+import { FIELDS } from '@chicken-mutton/core';
 import { useMutation } from '@tanstack/react-query';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -13,61 +13,73 @@ import { Text } from '@/components/ui/Text';
 import { DeviceProblem, errorText } from '@/lib/api/errors';
 import { useConfig } from '@/lib/config';
 import { fetchCoverage } from '@/lib/coverage/api';
-import { currentPosition } from '@/lib/device/position';
+import { currentPosition, mayLocateWithoutTap } from '@/lib/device/position';
+import type { Area } from '@/store/area';
 import { CoverageResult } from './CoverageResult';
 
 const HERE = Symbol('the device’s position');
 
-async function lookUp(where: string | typeof HERE): Promise<Coverage> {
-  return fetchCoverage(where === HERE ? await currentPosition() : { pincode: where });
+async function lookUp(where: string | typeof HERE): Promise<Area> {
+  if (where !== HERE) return fetchCoverage({ pincode: where });
+  return { ...(await fetchCoverage(await currentPosition())), guessed: true };
 }
 
 interface AreaFinderProps {
-  onChosen: (area: Coverage) => void;
+  onChosen: (area: Area) => void;
   /** Called with each answer, before it is chosen. */
-  onFound?: (area: Coverage) => void;
+  onFound?: (area: Area) => void;
+  /** Looks for the position without waiting for a tap. */
+  eager?: boolean;
 }
 
 /** Finds the customer's area from their position or a PIN code, and says whether it is served. */
-export function AreaFinder({ onChosen, onFound }: AreaFinderProps): ReactElement {
+export function AreaFinder({ onChosen, onFound, eager = false }: AreaFinderProps): ReactElement {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
   const input = useRef<TextInput>(null);
+  const begun = useRef(false);
   const samples = useConfig().data?.demo?.pincodes;
-  const search = useMutation({
-    mutationFn: lookUp,
-    onSuccess(found) {
-      // The keypad would cover the answer, and on iOS it has no key that closes it.
-      if (Keyboard.isVisible()) Keyboard.dismiss();
-      onFound?.(found);
-    },
-  });
+  const search = useMutation({ mutationFn: lookUp });
   const coverage = search.data;
   const locating = search.isPending && search.variables === HERE;
   const noPosition = search.error instanceof DeviceProblem;
 
+  function find(where: string | typeof HERE): void {
+    // Given with the call, so that it does not run for a search that a later one has replaced.
+    search.mutate(where, {
+      onSuccess(found) {
+        // The keypad would cover the answer, and on iOS it has no key that closes it.
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+        if (where === HERE) setTyped(found.pincode ?? '');
+        onFound?.(found);
+      },
+    });
+  }
+
   function change(text: string): void {
+    begun.current = true;
     setTyped(text);
     setProblem(undefined);
     const pincode = FIELDS.pincode(text);
-    if (pincode.ok) search.mutate(pincode.value);
+    if (pincode.ok) find(pincode.value);
     else search.reset();
   }
 
   function submit(): void {
     if (coverage) return choose(coverage);
     const pincode = FIELDS.pincode(typed);
-    if (pincode.ok) search.mutate(pincode.value);
+    if (pincode.ok) find(pincode.value);
     else setProblem(pincode.message);
   }
 
-  function choose(area: Coverage): void {
+  function choose(area: Area): void {
     if (area.browseKitchenId) onChosen(area);
   }
 
   function locate(): void {
+    begun.current = true;
     setProblem(undefined);
-    search.mutate(HERE, { onSuccess: ({ pincode }) => setTyped(pincode ?? '') });
+    find(HERE);
   }
 
   // On the web the field is there before the code is, and may already hold what someone typed.
@@ -76,6 +88,16 @@ export function AreaFinder({ onChosen, onFound }: AreaFinderProps): ReactElement
     if (early) change(early);
     // eslint-disable-next-line react-hooks/exhaustive-deps -- once, when the page comes alive
   }, []);
+
+  useEffect(() => {
+    if (!eager) return;
+    // A browser that cannot say what is allowed leaves it to the button.
+    mayLocateWithoutTap().then(
+      (may) => may && !begun.current && locate(),
+      () => undefined,
+    );
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- at most once, which `begun` sees to
+  }, [eager]);
 
   return (
     <View className="gap-4">

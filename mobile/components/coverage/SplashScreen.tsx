@@ -40,7 +40,7 @@ export function SplashScreen(): ReactElement {
         title="Where should we deliver?"
         detail="Biryani, karahi, kebabs and more, tracked live from our kitchen to your door."
       />
-      <AreaFinder onFound={note} onChosen={setArea} />
+      <AreaFinder eager={status === 'guest' && focused} onFound={note} onChosen={setArea} />
       <View className="mt-auto flex-row flex-wrap items-center justify-center">
         <Text color="muted">Ordered before, or work with us?</Text>
         <Button label="Sign in" variant="link" onPress={() => router.push('/sign-in')} />

@@ -6,11 +6,9 @@ import { serverForTests } from '@/testing/server';
 
 const server = serverForTests();
 
-test('the position finds the area, and the next start goes straight to the menu', async () => {
-  phone.locationAllowed = true;
-  phone.position = { lat: 18.5153, lng: 73.8568 };
+test('the first run asks for the position and finds the area, and the next goes straight to the menu', async () => {
+  Object.assign(phone, { locationAsked: false, locationAllowed: true, position: { lat: 18.5153, lng: 73.8568 } });
   await launchApp(server);
-  await press('Use my location');
   await screen.findByText('We deliver here');
   await press('See the menu');
   await screen.findByRole('tab', { name: 'Home' });
@@ -18,6 +16,13 @@ test('the position finds the area, and the next start goes straight to the menu'
   server.signal.cut();
   const app = await launchApp(server);
   await waitFor(() => expect(app.path()).toBe('/home'));
+});
+
+test('someone who has an area is not asked for their position at the start', async () => {
+  phone.locationAsked = false;
+  await launchApp(server, { area: await server.coverage() });
+  await screen.findByRole('button', { name: 'Add Chicken 65' });
+  expect(phone.locationAsked).toBe(false);
 });
 
 test('with location refused, a PIN code outside every area names the served cities and still allows browsing', async () => {

@@ -1,4 +1,4 @@
-import { distanceMetres, formatDistance, type Point } from '@chicken-mutton/core';
+import { distanceMetres, formatDistance, type AddressSnapshot, type Point } from '@chicken-mutton/core';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -18,7 +18,7 @@ import { useGlide } from './use-glide';
 
 export interface TripMapProps {
   kitchen: Point;
-  door: Point;
+  door: AddressSnapshot;
   /** The latest fix, or null before the first. */
   rider: RiderFix | null;
   /** Fixes from before the map was opened. */
@@ -33,6 +33,14 @@ export interface TripMapProps {
 }
 
 const AT_THE_DOOR_METRES = 30;
+const IN_THE_AREA_METRES = 500;
+/** Any nearer, and the kitchen's pin would only blot the door's. */
+const PINS_APART_METRES = 50;
+
+function distanceText(metres: number, { rider, door }: TripMapProps): string {
+  if (door.approximate) return metres < IN_THE_AREA_METRES ? 'In the area' : `About ${formatDistance(metres)} away`;
+  return rider && metres < AT_THE_DOOR_METRES ? 'At the door' : `${formatDistance(metres)} away`;
+}
 
 function RideOnMap({
   kitchen,
@@ -50,10 +58,10 @@ function RideOnMap({
   const [heldFrame, setHeldFrame] = useState<Frame>();
   const pose = useGlide(ride.fixes.at(-1));
 
-  const pins: MapPin[] = [
-    { id: 'kitchen', at: kitchen, face: <PlacePin icon={ChefHat} label="Kitchen" /> },
-    { id: 'door', at: door, face: <PlacePin icon={House} label={doorLabel} main /> },
-  ];
+  const pins: MapPin[] = [{ id: 'door', at: door, face: <PlacePin icon={House} label={doorLabel} main /> }];
+  if (distanceMetres(kitchen, door) >= PINS_APART_METRES) {
+    pins.unshift({ id: 'kitchen', at: kitchen, face: <PlacePin icon={ChefHat} label="Kitchen" /> });
+  }
   const lines: MapLine[] = [{ kind: 'ahead', points: [pose ?? kitchen, door] }];
   if (pose) {
     pins.push({ id: 'rider', at: pose, face: <RiderPin heading={pose.heading} stale={stale} /> });
@@ -91,10 +99,10 @@ function RideOnMap({
 }
 
 /** A delivery under way. It keeps the trail of the fixes it is given, so each order needs its own `key`. */
-export function TripMap({ className, ...trip }: TripMapProps): ReactElement {
-  const { kitchen, door, rider, stale = false, coveredBottom = 0 } = trip;
+export function TripMap({ className, ...given }: TripMapProps): ReactElement {
+  const { kitchen, door, rider, stale = false, coveredBottom = 0 } = given;
+  const trip = door.approximate ? { ...given, doorLabel: `PIN ${door.pincode}` } : given;
   const metresLeft = distanceMetres(rider ?? kitchen, door);
-  const distance = rider && metresLeft < AT_THE_DOOR_METRES ? 'At the door' : `${formatDistance(metresLeft)} away`;
 
   return (
     <View className={classes('overflow-hidden bg-land', className)}>
@@ -108,7 +116,7 @@ export function TripMap({ className, ...trip }: TripMapProps): ReactElement {
       <View className="absolute left-3 right-16 top-3 flex-row flex-wrap gap-2" style={{ pointerEvents: 'none' }}>
         <View className="rounded-full bg-white px-3 py-1.5" style={shadows.raised}>
           <Text variant="label" weight="bold">
-            {distance}
+            {distanceText(metresLeft, trip)}
           </Text>
         </View>
         <View role="status">

@@ -1,16 +1,15 @@
 import type { Coverage } from '@chicken-mutton/core';
 import { router } from 'expo-router';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { OrdersOnTheirWay } from '@/components/tracking/OrdersOnTheirWay';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { COVERAGE_KEY } from '@/lib/coverage/hooks';
+import { useOpeningRefresh } from '@/lib/coverage/hooks';
 import { useMenu } from '@/lib/menu/hooks';
-import { queryClient } from '@/lib/query-client';
 import { CartBar } from './CartBar';
 import { useMenuLayout } from './layout';
 import { MenuBrowser } from './MenuBrowser';
@@ -19,16 +18,11 @@ import { MenuSkeleton } from './MenuSkeleton';
 
 export function MenuScreen({ area }: { area: Coverage }): ReactElement {
   const { data: menu, error, refetch } = useMenu(area.browseKitchenId);
+  useOpeningRefresh(area, menu);
   const layout = useMenuLayout();
   const [query, setQuery] = useState('');
   // A keystroke shows in the next frame, and the results follow it.
   const listedQuery = useDeferredValue(query);
-
-  // Opening hours begin and end without an event. The menu is polled and so hears of it first.
-  const areaIsBehind = area.kitchenId !== null && menu !== undefined && menu.kitchen.takingOrders !== area.served;
-  useEffect(() => {
-    if (areaIsBehind) void queryClient.invalidateQueries({ queryKey: COVERAGE_KEY });
-  }, [areaIsBehind]);
 
   function body(): ReactElement {
     if (menu && menu.dishes.length > 0) {

@@ -26,6 +26,11 @@ export function StopCard({ order, door }: { order: Order; door: AddressSnapshot 
           {[door.line1, door.line2, `${door.city} ${door.pincode}`].filter(Boolean).join(', ')}
         </Text>
         {door.landmark ? <Text color="muted">{`Landmark: ${door.landmark}`}</Text> : null}
+        {door.approximate && (
+          <Text variant="label" color="warning">
+            No map pin. Go by this address, not the map.
+          </Text>
+        )}
       </View>
       <View className="flex-row flex-wrap gap-2">
         {contactPhone ? (

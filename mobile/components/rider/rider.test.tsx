@@ -9,7 +9,7 @@ import { serverForTests } from '@/testing/server';
 import { shiftForTests } from '@/testing/shift';
 
 const server = serverForTests();
-const { staff, orderAt, read, takeTo } = shiftForTests(server);
+const { staff, guestOrderAt, orderAt, read, takeTo } = shiftForTests(server);
 
 const KITCHEN = { lat: 18.5153, lng: 73.8568 };
 const HALFWAY = { lat: 18.522, lng: 73.863 };
@@ -94,6 +94,15 @@ test('the background task shares over HTTP from the maps app, and stops with the
   expect(await read(order.id)).toMatchObject({ status: 'delivered', paymentStatus: 'cod_collected' });
 });
 
+test('with no map pin, the rider is told so and the maps app gets the written address', async () => {
+  const { order } = await guestOrderAt('picked_up', null);
+  await launchApp(server, { at: `/rider/trip?id=${order.id}`, account: staff.rider });
+  await screen.findByText('No map pin. Go by this address, not the map.');
+  await press('Open in maps');
+  const query = new URLSearchParams(phone.openedUrls[0].split('?')[1]);
+  expect(query.get(Platform.OS === 'ios' ? 'daddr' : 'q')).toBe('Flat 4B, Pune 411001');
+});
+
 test('the background task stops itself when the order has ended elsewhere', async () => {
   const { order } = await onTheRoad();
   await wakeInBackground();
@@ -129,6 +138,15 @@ test('signing out stops the sharing and leaves nothing of the trip', async () =>
   await press('Yes, sign out');
   await waitFor(() => expect(phone.isSharingInBackground).toBe(false));
   await waitFor(() => expect(stored()).not.toContain('Flat 4B'));
+});
+
+test("a repeated delivery is the rider's own, also when it blanked the order", async () => {
+  const { order, guestToken } = await guestOrderAt('picked_up');
+  await server.as(guestToken).delete(`/orders/${order.id}/personal-data`);
+  await takeTo(order.id, 'delivered');
+  await bootApp(server, { account: staff.rider });
+  const repeated = await appModule('@/lib/orders/api').moveOrder(order.id, { status: 'delivered' });
+  expect(repeated.events.at(-1)).toMatchObject({ status: 'delivered', actorId: null });
 });
 
 test('cash whose reply was lost is sent again after a restart, and counted once', async () => {

@@ -1,4 +1,4 @@
-import { formatRupees, type Order, type Point } from '@chicken-mutton/core';
+import { formatRupees, type AddressSnapshot, type Order } from '@chicken-mutton/core';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -42,7 +42,7 @@ function RiderRow({ order }: { order: Order }): ReactElement {
 }
 
 /** The map and the rider, for an order that has been picked up. With `fill`, it takes all the height there is. */
-export function RideCard({ order, door, fill }: { order: Order; door: Point; fill: boolean }): ReactElement {
+export function RideCard({ order, door, fill }: { order: Order; door: AddressSnapshot; fill: boolean }): ReactElement {
   const stale = isFixStale(order, useServerNow(1_000));
   const height = useShortScreen() ? 'h-56' : 'h-[340px]';
   return (
@@ -57,6 +57,11 @@ export function RideCard({ order, door, fill }: { order: Order; door: Point; fil
         className={fill ? 'flex-1' : height}
       />
       <RiderRow order={order} />
+      {door.approximate && (
+        <Text variant="caption" color="muted" className="px-4 pb-3">
+          With no map pin, the map and the time go by the middle of your PIN code. Your rider has your full address.
+        </Text>
+      )}
     </Card>
   );
 }

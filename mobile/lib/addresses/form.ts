@@ -1,4 +1,4 @@
-import { FIELDS, type Address, type AddressInput, type Point } from '@chicken-mutton/core';
+import { FIELDS, type Address, type AddressInput, type AddressSnapshot, type Point } from '@chicken-mutton/core';
 
 export interface AddressValues {
   label: string;
@@ -25,8 +25,9 @@ export function valuesOfAddress({
   state,
   lat,
   lng,
+  approximate,
 }: Address): AddressValues {
-  const pin = lat === null || lng === null ? null : { lat, lng };
+  const pin = approximate || lat === null || lng === null ? null : { lat, lng };
   return { label, line1, line2: line2 ?? '', landmark: landmark ?? '', pincode, city, state, pin };
 }
 
@@ -55,6 +56,6 @@ export function formFieldOf(serverField: string): string {
   return serverField.replace(/^address\./, '').replace(/^(lat|lng)$/, 'pin');
 }
 
-export function addressText({ line1, line2, landmark, city, pincode }: Address): string {
+export function addressText({ line1, line2, landmark, city, pincode }: Address | AddressSnapshot): string {
   return [line1, line2, landmark, `${city} ${pincode}`].filter(Boolean).join(', ');
 }

@@ -1,4 +1,5 @@
 import type { Coverage, Dish } from '@chicken-mutton/core';
+import { useOpeningRefresh } from '@/lib/coverage/hooks';
 import { useMenu } from '@/lib/menu/hooks';
 import { useCart } from '@/store/cart';
 import { reviewCart, type CartReview } from './review';
@@ -7,5 +8,6 @@ import { reviewCart, type CartReview } from './review';
 export function useCartReview(area: Coverage | null): CartReview & { dishes: Dish[] } {
   const cart = useCart();
   const menu = useMenu(area?.kitchenId ?? cart.kitchenId).data;
+  useOpeningRefresh(area, menu);
   return { ...reviewCart(cart, area, menu), dishes: menu?.dishes ?? [] };
 }

@@ -16,7 +16,7 @@ export function startingValues(
 ): CheckoutValues {
   const blank = { ...blankAddress(areaPincode), guestName: '', guestPhone: '', note: '' };
   const values = { ...blank, ...typed, contactPhone: typed.contactPhone || (user?.phone ?? '') };
-  const movedOn = !values.line1 && areaPincode && areaPincode !== values.pincode;
+  const movedOn = !values.line1 && typeof areaPincode === 'string' && areaPincode !== values.pincode;
   return movedOn ? { ...values, pincode: areaPincode, pin: null } : values;
 }
 

@@ -1,5 +1,11 @@
 import type { Point } from '@chicken-mutton/core';
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import { Platform } from 'react-native';
 import { DeviceProblem } from '@/lib/api/errors';
 
 const FIX_TIMEOUT_MS = 15_000;
@@ -13,6 +19,12 @@ export class LocationRefused extends DeviceProblem {
 /** Asks for permission if it has not been settled yet. */
 export async function mayUseLocation(): Promise<boolean> {
   return (await requestForegroundPermissionsAsync()).granted;
+}
+
+/** True if it is allowed, or a phone has yet to ask. Browsers hold it against a page that asks before a tap. */
+export async function mayLocateWithoutTap(): Promise<boolean> {
+  const { granted, status } = await getForegroundPermissionsAsync();
+  return granted || (status === 'undetermined' && Platform.OS !== 'web');
 }
 
 /** One fix. Throws `LocationRefused`, or `DeviceProblem` when there is no fix. `precise` is for a door, not an area. */

@@ -39,10 +39,13 @@ export function fetchOrderPage(cursor?: string): Promise<OrderPage> {
 /** Any move, cancelling included. Safe to send again. */
 export function moveOrder(orderId: string, change: StatusChange): Promise<Order> {
   // Staff may be signed in on the device that placed the order as a guest.
-  const token = moveTo(change.status)?.by === 'customer' ? orderToken(orderId) : accountToken();
+  const by = moveTo(change.status)?.by;
+  const token = by === 'customer' ? orderToken(orderId) : accountToken();
+  // A delivery can blank the order, and with it the actors on its events.
+  const moverOf = ({ riderId, events }: Order): unknown => (by === 'rider' ? riderId : events.at(-1)?.actorId);
   return acceptingRepeat(
     api.post<Order>(`${pathOf(orderId)}/status`, change, { token }),
-    ({ status, events }) => status === change.status && events.at(-1)?.actorId === actorOf(token),
+    (order) => order.status === change.status && moverOf(order) === actorOf(token),
   );
 }
 

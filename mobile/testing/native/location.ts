@@ -8,9 +8,14 @@ function demandPermission() {
 }
 
 export async function getForegroundPermissionsAsync() {
+  if (!phone.locationAsked) return { granted: false, status: 'undetermined', canAskAgain: true };
   return { granted: phone.locationAllowed, status: phone.locationAllowed ? 'granted' : 'denied', canAskAgain: true };
 }
-export const requestForegroundPermissionsAsync = getForegroundPermissionsAsync;
+
+export async function requestForegroundPermissionsAsync() {
+  phone.locationAsked = true;
+  return getForegroundPermissionsAsync();
+}
 
 export async function getCurrentPositionAsync() {
   demandPermission();

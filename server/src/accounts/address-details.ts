@@ -1,9 +1,8 @@
-import { type CheckedAddressInput, distanceMetres, MAX_PIN_OFFSET_METRES } from '@chicken-mutton/core';
+import { type Address, type CheckedAddressInput, distanceMetres, MAX_PIN_OFFSET_METRES } from '@chicken-mutton/core';
 import { invalidInput } from '../api-error';
 import type { Area } from '../coverage/areas';
-import type { AddressRow } from '../db/tables';
 
-export type AddressDetails = Omit<AddressRow, 'id' | 'userId' | 'isDefault'>;
+export type AddressDetails = Omit<Address, 'id' | 'userId' | 'isDefault'>;
 
 /** Fills in what the PIN code tells: the city, the state and, when no map pin was set, the position. */
 export function completeAddress(input: CheckedAddressInput, area: Area | undefined): AddressDetails {
@@ -14,7 +13,8 @@ export function completeAddress(input: CheckedAddressInput, area: Area | undefin
 
   const { lat, lng } = input;
   const pin = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
-  if (pin && area && distanceMetres(pin, area.centre) > MAX_PIN_OFFSET_METRES) {
+  const offset = pin && area ? distanceMetres(pin, area.centre) : 0;
+  if (area && offset > MAX_PIN_OFFSET_METRES) {
     throw invalidInput('lat', `The map pin is far from PIN code ${area.pincode}. Move the pin or check the PIN code.`);
   }
   return {
@@ -26,5 +26,7 @@ export function completeAddress(input: CheckedAddressInput, area: Area | undefin
     city,
     state,
     ...(pin ?? area?.centre ?? { lat: null, lng: null }),
+    // Also when the centre is sent back as it was given.
+    approximate: area !== undefined && offset === 0,
   };
 }

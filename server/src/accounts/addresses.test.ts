@@ -1,6 +1,9 @@
 import type { Address } from '@chicken-mutton/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { ApiClient } from '../testing/api-client';
+import { rewindToFirstRelease } from '../testing/first-release';
+import { openPune } from '../testing/fixtures';
+import { placeOrder, signIn } from '../testing/people';
 import { startTestServer, type TestServer } from '../testing/test-server';
 
 let server: TestServer;
@@ -86,4 +89,59 @@ test('saving the same address again, as after a lost reply, keeps one', async ()
 
   expect(retry.body).toEqual(first.body);
   expect((await bookOf(customer)).map(({ label }) => label)).toEqual(['Home', 'Work']);
+});
+
+const PIN = { lat: 18.53, lng: 73.87 };
+
+test('an address with no map pin is approximate until it gets one, also when it is saved back unchanged', async () => {
+  const customer = await newCustomer();
+  const { id, lat, lng, approximate } = (await customer.post('/addresses', flat('A'))).body;
+  expect(approximate).toBe(true);
+  expect((await customer.put(`/addresses/${id}`, flat('A', { lat, lng }))).body.approximate).toBe(true);
+  expect((await customer.put(`/addresses/${id}`, flat('A', PIN))).body).toMatchObject({ ...PIN, approximate: false });
+});
+
+test("the rider is told when there is no pin, and gets the PIN code's centre as it now stands", async () => {
+  const { server, rider, takeTo } = await openPune();
+  const customer = await signIn(server, '9876543210');
+  const unpinned = (await customer.post('/addresses', flat('A'))).body;
+  const moved = { lat: 18.51, lng: 73.89 };
+  await server.running.context.db.updateTable('pincodes').set(moved).where('pincode', '=', '411001').execute();
+
+  const saved = await placeOrder(server, { address: undefined, addressId: unpinned.id }, customer);
+  const guest = await placeOrder(server, { address: flat('B', PIN) });
+  const doors = [];
+  for (const { order } of [saved, guest]) {
+    await takeTo(order.id, 'picked_up');
+    doors.push((await rider.get(`/orders/${order.id}`)).body.addressSnapshot);
+  }
+  expect(doors).toMatchObject([
+    { ...moved, approximate: true },
+    { ...PIN, approximate: false },
+  ]);
+});
+
+test('addresses and orders from 0.1.0 open whole, and addresses saved with no pin become approximate', async () => {
+  const { server } = await openPune();
+  const customer = await signIn(server, '9876543210');
+  for (const address of [
+    flat('A'),
+    flat('B', PIN),
+    flat('C', { pincode: '302001', city: 'Jaipur', state: 'Rajasthan' }),
+  ])
+    await customer.post('/addresses', address);
+  const book = await bookOf(customer);
+  expect(book.map(({ approximate }) => approximate)).toEqual([true, false, false]);
+  const { order } = await placeOrder(server, {}, customer);
+  const oldSnapshot = { ...order.addressSnapshot, approximate: undefined };
+  const { db } = server.running.context;
+  await db
+    .updateTable('orders')
+    .set({ address: JSON.stringify(oldSnapshot) })
+    .execute();
+  await rewindToFirstRelease(db);
+
+  await server.restart();
+  expect(await bookOf(customer)).toEqual(book);
+  expect((await customer.get(`/orders/${order.id}`)).body.addressSnapshot).toEqual(oldSnapshot);
 });

@@ -7,7 +7,11 @@ import { type AddressRow, type Database, toFlag } from '../db/tables';
 import { completeAddress } from './address-details';
 import { signedOut } from './callers';
 
-const toAddress = (row: AddressRow): Address => ({ ...row, isDefault: row.isDefault === 1 });
+const toAddress = (row: AddressRow): Address => ({
+  ...row,
+  approximate: row.approximate === 1,
+  isDefault: row.isDefault === 1,
+});
 
 /** The default first, then the rest from oldest to newest. */
 export async function listAddresses(db: Database, userId: string): Promise<Address[]> {
@@ -50,7 +54,13 @@ export async function addAddress(db: Database, userId: string, input: CheckedAdd
     if (book.length >= MAX_SAVED_ADDRESSES) {
       throw new ApiError('too_many_addresses', `You can save ${MAX_SAVED_ADDRESSES} addresses. Delete one first.`);
     }
-    const row = { ...details, id: newId(), userId, isDefault: toFlag(input.isDefault || book.length === 0) };
+    const row = {
+      ...details,
+      approximate: toFlag(details.approximate),
+      id: newId(),
+      userId,
+      isDefault: toFlag(input.isDefault || book.length === 0),
+    };
     await transaction.insertInto('addresses').values(row).execute();
     if (row.isDefault) await makeDefault(transaction, userId, row.id);
     return toAddress(row);
@@ -68,7 +78,10 @@ export async function replaceAddress(
   return changeBook(db, userId, async (transaction, book) => {
     if (!book.some((address) => address.id === id)) throw notFound('address');
     if (input.isDefault) await makeDefault(transaction, userId, id);
-    const update = transaction.updateTable('addresses').set(details).where('id', '=', id);
+    const update = transaction
+      .updateTable('addresses')
+      .set({ ...details, approximate: toFlag(details.approximate) })
+      .where('id', '=', id);
     return toAddress(await update.returningAll().executeTakeFirstOrThrow());
   });
 }

@@ -5,11 +5,16 @@ import type { Logger } from '../log';
 import type { Settings } from '../settings';
 import * as firstTables from './migrations/001-first-tables';
 import * as paymentChecks from './migrations/002-payment-checks';
+import * as approximateAddresses from './migrations/003-approximate-addresses';
 import { postgresPool } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
-const MIGRATIONS = { '001-first-tables': firstTables, '002-payment-checks': paymentChecks };
+const MIGRATIONS = {
+  '001-first-tables': firstTables,
+  '002-payment-checks': paymentChecks,
+  '003-approximate-addresses': approximateAddresses,
+};
 
 export function sqlitePath(dataDir: string): string {
   return join(dataDir, 'chicken-mutton.sqlite');

@@ -41,6 +41,7 @@ export interface AddressRow {
   state: string;
   lat: number | null;
   lng: number | null;
+  approximate: Flag;
   isDefault: Flag;
 }
 

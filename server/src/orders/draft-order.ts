@@ -64,6 +64,8 @@ async function destinationOf(
       line2: saved.line2 ?? undefined,
       landmark: saved.landmark ?? undefined,
       isDefault: undefined,
+      // The owner may have moved the centre since.
+      ...(saved.approximate === 1 && { lat: null, lng: null }),
     };
   }
   if (!given) throw new ApiError('not_found', 'We could not find that address.', { field: 'addressId' });

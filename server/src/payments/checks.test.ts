@@ -1,6 +1,6 @@
 import { DAY_MS, PAYMENT_WINDOW_MS } from '@chicken-mutton/core';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { rewindToFirstRelease } from '../testing/first-release';
 import { openPune, recordingGateway } from '../testing/fixtures';
 import { placeOrder } from '../testing/people';
 
@@ -40,6 +40,16 @@ test('a payment that nobody reports reaches the kitchen, and is then asked about
   expect(provider.asked).toBe(2);
 });
 
+test('an unreported payment made 6 seconds before the deadline still reaches the kitchen', async () => {
+  const { server, provider, current } = await leftPayment();
+  const payBy = Date.parse((await current()).payBy);
+  while (server.clock.now() < payBy - 40_000) await server.advance(20_000);
+  await server.advance(payBy - 6_000 - server.clock.now());
+  provider.verdict = CAPTURED;
+  for (let second = 0; second < 10; second++) await server.advance(1_000);
+  expect(await current()).toMatchObject({ status: 'placed', paymentStatus: 'paid' });
+});
+
 test('a payment that the app has reported is not asked about again', async () => {
   const { server, provider, confirm } = await leftPayment();
   provider.verdict = CAPTURED;
@@ -70,13 +80,7 @@ test('a payment with no outcome after three days is asked about no more', async 
 test('a database from 0.1.0 opens, and its unreported payments are refunded', async () => {
   const { server, provider, current } = await leftPayment();
   await server.advance(PAYMENT_WINDOW_MS);
-  for (const undo of [
-    'drop index "paymentsToCheck"',
-    'alter table "paymentAttempts" drop column "checkDueAt"',
-    `delete from kysely_migration where name = '002-payment-checks'`,
-  ]) {
-    await sql.raw(undo).execute(server.running.context.db);
-  }
+  await rewindToFirstRelease(server.running.context.db);
 
   await server.restart(() => (provider.verdict = CAPTURED));
   await server.advance(10 * DAY_MS);
