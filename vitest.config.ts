@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const postgresUrl = process.env.TEST_POSTGRES_URL;
@@ -16,6 +17,8 @@ const serverTests = (name: string, SCRATCH_POSTGRES_URL: string) => ({
 export default defineConfig({
   test: {
     globalSetup: 'server/src/testing/build-command.js',
+    // The default would leave one of two cores idle.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     projects: [
       { test: { name: 'core', include: ['core/**/*.test.ts'] } },
       serverTests('sqlite', ''),

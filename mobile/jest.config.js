@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const unusedModules = require('./unused-modules');
 
@@ -47,4 +48,9 @@ const nativeProjects = {
   transform: { '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
 };
 
-module.exports = { projects: [project('android'), project('ios'), nativeProjects], testTimeout: 240_000 };
+module.exports = {
+  projects: [project('android'), project('ios'), nativeProjects],
+  testTimeout: 240_000,
+  // The default would leave one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+};
