@@ -149,11 +149,7 @@ test('an e-mail account gives a contact phone, and is offered UPI past five open
   page,
   server,
 }) => {
-  const email = 'asha@example.com';
-  const { demoCode } = bodyOf(await server.as().post('/auth/otp/request', { email }));
-  const account = server.as(
-    bodyOf(await server.as().post('/auth/otp/verify', { email, code: demoCode, name: 'Asha' })).token,
-  );
+  const account = await signIn(server, 'asha@example.com', 'Asha');
   await account.post('/addresses', PUNE_ADDRESS);
   for (let placed = 0; placed < 5; placed++) await placeOrder(server, { contactPhone: '9876543210' }, account);
 

@@ -82,6 +82,8 @@ test.describe('with location allowed', () => {
     await page.getByLabel('PIN code', { exact: true }).fill('226001');
     await page.getByRole('button', { name: 'See the menu' }).click();
     await expect(page).toHaveURL('/home');
-    await expect(page.getByRole('button', { name: /Lucknow/ })).toBeVisible();
+    await page.getByRole('button', { name: /Lucknow/ }).click();
+    await page.getByRole('button', { name: 'Use my location' }).click();
+    await expect(page.getByText('Pune, Maharashtra 411002')).toBeVisible();
   });
 });

@@ -63,8 +63,7 @@ async function confirmDeletion(page: Page) {
 
 async function registerByEmail(server: TestServer) {
   const { email, name, phone } = PERSON;
-  const { demoCode } = bodyOf(await server.as().post('/auth/otp/request', { email }));
-  const account = server.as(bodyOf(await server.as().post('/auth/otp/verify', { email, code: demoCode, name })).token);
+  const account = await signIn(server, email, name);
   bodyOf(await account.patch('/me', { phone }));
   return account;
 }

@@ -93,11 +93,11 @@ test('the name can be edited, and a failed save keeps what was typed', async ({ 
 });
 
 test('an e-mail account can add its phone, which Checkout then has ready', async ({ page, server }) => {
-  const email = 'asha@example.com';
-  const { demoCode: code } = bodyOf(await server.as().post('/auth/otp/request', { email }));
-  const account = server.as(bodyOf(await server.as().post('/auth/otp/verify', { email, code, name: 'Asha' })).token);
+  const account = await signIn(server, 'asha@example.com', 'Asha');
   await openApp(page, server, '/profile', { account, cart: TWO_KEBABS });
   await button(page, 'Edit phone').click();
+  await dialogButton(page, 'Save').click();
+  await inspect(page, 'profile-phone', page.getByRole('dialog').getByRole('alert'));
   await field(page, 'Mobile number').fill('098765-43210');
   await dialogButton(page, 'Save').click();
   await inspect(page, 'profile-email', '+91 9876543210');

@@ -83,6 +83,10 @@ test('acceptance check 8, scenario 7: the marker moves, goes stale after 60 s of
   await expect(page.getByText('Location updating…')).toBeVisible();
   await shareFix(rider, order, along(order, 0.3));
   await expect(page.getByText('Location updating…')).toBeHidden();
+
+  await server.advance(5_000);
+  await shareFix(rider, order, along(order, 1));
+  await expect(page.getByText('At the door', { exact: true })).toBeVisible();
 });
 
 test('the demo button plays the kitchen and the rider through to the door', async ({ page, server }) => {

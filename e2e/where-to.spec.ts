@@ -2,7 +2,8 @@ import { bodyOf, puneCrew, PUNE_ADDRESS, signIn } from '../server/src/testing/pe
 import { button, field, fillGuestForm, placeOrderButton, shown } from './support/checkout-steps';
 import { openApp } from './support/device-state';
 import { inspect } from './support/inspect';
-import { deviceContents, expectSplash, signInByPhone, signOut } from './support/profile-steps';
+import { OUTAGE } from './support/network';
+import { chooseArea, deviceContents, expectSplash, signInByPhone, signOut } from './support/profile-steps';
 import { expect, test } from './support/test';
 import { openTracking, shareFix } from './support/tracking-steps';
 
@@ -59,6 +60,15 @@ test('signing in on a new device opens the menu of the default address, until si
   await signOut(page);
   await expectSplash(other);
   expect(await deviceContents(page)).not.toContain('chicken-mutton.area');
+});
+
+test('when the saved addresses do not load, Home asks for the area', async ({ page }) => {
+  await page.route('**/api/addresses', (route) => route.fulfill({ status: 503, json: OUTAGE }));
+  await page.goto('/');
+  await signInByPhone(page, '9876543210', 'Asha');
+  await inspect(page, 'home-no-area', page.getByRole('heading', { name: 'Welcome' }));
+  await chooseArea(page);
+  await expect(button(page, /Pune 411001/)).toBeVisible();
 });
 
 test('an address saved with no pin is edited with no pin', async ({ page, server }) => {

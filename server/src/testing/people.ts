@@ -23,9 +23,10 @@ export function bodyOf({ status, body }: Reply) {
   return body;
 }
 
-export async function signIn(server: Reachable, phone: string, name = 'Asha Rao'): Promise<ApiClient> {
-  const { demoCode } = bodyOf(await server.as().post('/auth/otp/request', { phone }));
-  return server.as(bodyOf(await server.as().post('/auth/otp/verify', { phone, code: demoCode, name })).token);
+export async function signIn(server: Reachable, phoneOrEmail: string, name = 'Asha Rao'): Promise<ApiClient> {
+  const contact = phoneOrEmail.includes('@') ? { email: phoneOrEmail } : { phone: phoneOrEmail };
+  const { demoCode } = bodyOf(await server.as().post('/auth/otp/request', contact));
+  return server.as(bodyOf(await server.as().post('/auth/otp/verify', { ...contact, code: demoCode, name })).token);
 }
 
 export async function findDish(server: Reachable, name: string, pincode = '411001'): Promise<Dish> {
